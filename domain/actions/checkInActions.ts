@@ -1,0 +1,7 @@
+import type { ActionDefinitions } from "./actionDefinition";
+
+export const checkInActions = {} satisfies ActionDefinitions;
+
+export interface CheckInOutputs {}
+
+export type CheckInErrorReason = never;

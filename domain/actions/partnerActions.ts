@@ -1,0 +1,7 @@
+import type { ActionDefinitions } from "./actionDefinition";
+
+export const partnerActions = {} satisfies ActionDefinitions;
+
+export interface PartnerOutputs {}
+
+export type PartnerErrorReason = never;

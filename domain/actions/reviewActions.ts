@@ -1,0 +1,7 @@
+import type { ActionDefinitions } from "./actionDefinition";
+
+export const reviewActions = {} satisfies ActionDefinitions;
+
+export interface ReviewOutputs {}
+
+export type ReviewErrorReason = never;

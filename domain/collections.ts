@@ -1,0 +1,65 @@
+import type { WeeklyLimitsConfig } from "./limits";
+import type { Article, Coach } from "./models/coach";
+import type { CompanionMessage, OpenerSet } from "./models/companion";
+import type { Conversation, Message, ReadMarker } from "./models/conversation";
+import type { DateRequest } from "./models/dateRequest";
+import type { Feedback, PreferenceMemory } from "./models/feedback";
+import type { CandidateShard, Match, MatchState, VisualRef } from "./models/match";
+import type { UserNotification } from "./models/notification";
+import type { MenuItem, Order } from "./models/order";
+import type { Pair } from "./models/pair";
+import type { Plan, ReceiptClaim } from "./models/plan";
+import type { PlannedDate } from "./models/plannedDate";
+import type { Photo, Profile, ProfileSummary } from "./models/profile";
+import type { ReviewLogEntry, Submission, Suspension } from "./models/review";
+import type { Block, Report } from "./models/safety";
+import type { ContactRecord, SignInCode } from "./models/signIn";
+import type { Slot } from "./models/slot";
+import type { TableCode } from "./models/tableCode";
+import type { Usage } from "./models/usage";
+import type { User } from "./models/user";
+import type { Venue } from "./models/venue";
+
+/** The document type of each Firestore collection. Every collection is top-level. */
+export interface Documents {
+  articles: Article;
+  blocks: Block;
+  candidateShards: CandidateShard;
+  coaches: Coach;
+  companionMessages: CompanionMessage;
+  config: WeeklyLimitsConfig;
+  contacts: ContactRecord;
+  conversations: Conversation;
+  dateRequests: DateRequest;
+  dates: PlannedDate;
+  feedback: Feedback;
+  matches: Match;
+  matchStates: MatchState;
+  menuItems: MenuItem;
+  messages: Message;
+  notifications: UserNotification;
+  openers: OpenerSet;
+  orders: Order;
+  pairs: Pair;
+  photos: Photo;
+  plans: Plan;
+  preferenceMemories: PreferenceMemory;
+  profiles: Profile;
+  profileSummaries: ProfileSummary;
+  rateLimits: { count: number; deleteAt: Date };
+  readMarkers: ReadMarker;
+  receipts: ReceiptClaim;
+  reports: Report;
+  reviewLog: ReviewLogEntry;
+  signInCodes: SignInCode;
+  slots: Slot;
+  submissions: Submission;
+  suspensions: Suspension;
+  tableCodes: TableCode;
+  usage: Usage;
+  users: User;
+  venues: Venue;
+  visualRefs: VisualRef;
+}
+
+export type CollectionName = keyof Documents;

@@ -1,0 +1,77 @@
+import type { Gender, ReportReason, Trait, VenueType } from "./options";
+
+export const GENDER_LABELS: Record<Gender, string> = { woman: "Woman", man: "Man", nonBinary: "Non-binary" };
+
+export const SEEKING_LABELS: Record<Gender, string> = { woman: "Women", man: "Men", nonBinary: "Non-binary people" };
+
+export const TRAIT_LABELS: Record<Trait, string> = {
+  slow: "Takes things slowly",
+  steady: "Takes things steady",
+  quick: "Moves quickly",
+  honesty: "Honesty",
+  curiosity: "Curiosity",
+  family: "Family",
+  kindness: "Kindness",
+  ambition: "Ambition",
+  humour: "Humour",
+  adventure: "Adventure",
+  faith: "Faith",
+  creativity: "Creativity",
+  loyalty: "Loyalty",
+  health: "Health",
+  independence: "Independence",
+  community: "Community",
+  growth: "Growth",
+  stability: "Stability",
+  nature: "Nature",
+  generosity: "Generosity",
+  fairness: "Fairness",
+  playfulness: "Playfulness",
+  simplicity: "Simplicity",
+  italian: "Italian",
+  japanese: "Japanese",
+  french: "French",
+  indian: "Indian",
+  mexican: "Mexican",
+  thai: "Thai",
+  spanish: "Spanish",
+  chinese: "Chinese",
+  middleEastern: "Middle Eastern",
+  korean: "Korean",
+  caribbean: "Caribbean",
+  british: "British",
+  seafood: "Seafood",
+  plantBased: "Plant-based",
+  liveMusic: "Live music",
+  hiking: "Hiking",
+  cinema: "Cinema",
+  cooking: "Cooking",
+  galleries: "Galleries",
+  reading: "Reading",
+  dancing: "Dancing",
+  cycling: "Cycling",
+  theatre: "Theatre",
+  boardGames: "Board games",
+  travel: "Travel",
+  running: "Running",
+  comedy: "Comedy",
+  swimming: "Swimming",
+};
+
+export const VENUE_TYPE_LABELS: Record<VenueType, string> = {
+  restaurant: "Restaurant",
+  wineBar: "Wine bar",
+  cafe: "Café",
+  cocktailBar: "Cocktail bar",
+  pub: "Pub",
+};
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  harassment: "Harassment or abuse",
+  feltUnsafe: "I felt unsafe",
+  fakeProfile: "Not who they say they are",
+  underage: "They may be under 18",
+  inappropriateContent: "Inappropriate content",
+  scam: "Scam or spam",
+  other: "Something else",
+};
