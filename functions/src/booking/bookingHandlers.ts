@@ -1,0 +1,4 @@
+import type { bookingActions } from "../../../domain/actions/bookingActions";
+import type { ActionHandlers } from "../core/ActionHandlers";
+
+export const bookingHandlers: ActionHandlers<keyof typeof bookingActions> = {};

@@ -1,0 +1,17 @@
+import type { Transaction } from "firebase-admin/firestore";
+
+import type { MemberIds, Pair } from "../../../domain/models/pair";
+import { buildEmptyPair, calculateSummaryAccess, getPairId } from "../../../domain/pairs";
+import type { ServerContext } from "../core/context";
+
+/** Returns an empty pair if the two members have no history. The order of `memberIds` does not matter. */
+export async function getPair(context: ServerContext, transaction: Transaction, memberIds: MemberIds): Promise<Pair> {
+  const snapshot = await transaction.get(context.getCollection("pairs").doc(getPairId(memberIds)));
+  return snapshot.data() ?? buildEmptyPair(memberIds);
+}
+
+/** The only writer of pair documents: it keeps `summaryAccessExpiresAt` consistent with the other fields. */
+export function savePair(context: ServerContext, transaction: Transaction, pair: Pair): void {
+  const pairRef = context.getCollection("pairs").doc(getPairId(pair.memberIds));
+  transaction.set(pairRef, { ...pair, summaryAccessExpiresAt: calculateSummaryAccess(pair) });
+}

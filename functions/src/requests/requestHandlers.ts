@@ -1,0 +1,4 @@
+import type { requestActions } from "../../../domain/actions/requestActions";
+import type { ActionHandlers } from "../core/ActionHandlers";
+
+export const requestHandlers: ActionHandlers<keyof typeof requestActions> = {};

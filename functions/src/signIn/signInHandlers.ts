@@ -1,0 +1,4 @@
+import type { signInActions } from "../../../domain/actions/signInActions";
+import type { ActionHandlers } from "../core/ActionHandlers";
+
+export const signInHandlers: ActionHandlers<keyof typeof signInActions> = {};
