@@ -1,0 +1,3 @@
+export interface ChatRoutes {
+  ChatThread: { conversationId: string };
+}

@@ -1,0 +1,3 @@
+export interface CheckInRoutes {
+  CheckIn: { dateId: string };
+}

@@ -1,0 +1,4 @@
+export interface CoachRoutes {
+  CoachTabs: undefined;
+  CoachApplication: undefined;
+}

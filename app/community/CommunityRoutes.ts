@@ -1,0 +1,3 @@
+export interface CommunityRoutes {
+  VenueDetail: { venueId: string };
+}

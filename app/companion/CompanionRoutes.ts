@@ -1,0 +1,4 @@
+export interface CompanionRoutes {
+  DateCompanion: { dateId: string };
+  Openers: { dateId: string };
+}

@@ -1,0 +1,3 @@
+export function useDatesBadgeCount(): number {
+  return 0;
+}

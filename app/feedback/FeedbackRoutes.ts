@@ -1,0 +1,4 @@
+export interface FeedbackRoutes {
+  Feedback: { dateId: string };
+  PreferenceMemory: undefined;
+}

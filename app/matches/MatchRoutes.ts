@@ -1,0 +1,3 @@
+export interface MatchRoutes {
+  VisualPreferences: undefined;
+}

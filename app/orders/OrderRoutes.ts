@@ -1,0 +1,4 @@
+export interface OrderRoutes {
+  TableMenu: { dateId: string };
+  MenuItemEditor: { menuItemId: string | null };
+}

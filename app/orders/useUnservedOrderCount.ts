@@ -1,0 +1,3 @@
+export function useUnservedOrderCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+export interface ProfileRoutes {
+  EditProfile: undefined;
+  MemberProfile: { userId: string; firstName: string; showsOriginal: boolean };
+}

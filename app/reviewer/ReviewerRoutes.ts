@@ -1,0 +1,3 @@
+export interface ReviewerRoutes {
+  ReviewerTabs: undefined;
+}

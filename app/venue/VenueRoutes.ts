@@ -1,0 +1,3 @@
+export interface VenueRoutes {
+  Tables: undefined;
+}

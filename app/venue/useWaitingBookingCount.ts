@@ -1,0 +1,3 @@
+export function useWaitingBookingCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+export interface VenueListingRoutes {
+  VenueListing: undefined;
+  VenueApplication: undefined;
+}

@@ -1,0 +1,3 @@
+import type { AccountErrorReason } from "@/domain/actions/accountActions";
+
+export const accountErrorMessages: Record<AccountErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { BookingErrorReason } from "@/domain/actions/bookingActions";
+
+export const bookingErrorMessages: Record<BookingErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { MembershipErrorReason } from "@/domain/actions/membershipActions";
+
+export const membershipErrorMessages: Record<MembershipErrorReason, string> = {};

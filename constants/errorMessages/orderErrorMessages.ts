@@ -1,0 +1,3 @@
+import type { OrderErrorReason } from "@/domain/actions/orderActions";
+
+export const orderErrorMessages: Record<OrderErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { RequestErrorReason } from "@/domain/actions/requestActions";
+
+export const requestErrorMessages: Record<RequestErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { ReviewErrorReason } from "@/domain/actions/reviewActions";
+
+export const reviewErrorMessages: Record<ReviewErrorReason, string> = {};

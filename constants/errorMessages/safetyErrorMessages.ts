@@ -1,0 +1,3 @@
+import type { SafetyErrorReason } from "@/domain/actions/safetyActions";
+
+export const safetyErrorMessages: Record<SafetyErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { SignInErrorReason } from "@/domain/actions/signInActions";
+
+export const signInErrorMessages: Record<SignInErrorReason, string> = {};

@@ -1,0 +1,3 @@
+import type { SlotErrorReason } from "@/domain/actions/slotActions";
+
+export const slotErrorMessages: Record<SlotErrorReason, string> = {};

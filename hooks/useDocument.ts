@@ -1,0 +1,28 @@
+import { useMemo } from "react";
+
+import { useAdapters } from "@/contexts/AdaptersContext";
+import type { CollectionName, Documents } from "@/domain/collections";
+import type { QuerySource } from "@/services/storage/createQueryCache";
+
+import { type QueryState, useCachedSource } from "./useCachedSource";
+
+/** Subscribes to a document, whose data is null if it does not exist. A null `documentId` stays `loading`. */
+export function useDocument<Name extends CollectionName>(
+  collection: Name,
+  documentId: string | null,
+): QueryState<Documents[Name] | null> {
+  const { backend } = useAdapters();
+
+  const source = useMemo((): QuerySource | null => {
+    if (documentId === null) {
+      return null;
+    }
+    return {
+      key: `${collection}/${documentId}`,
+      isPersisted: true,
+      startListener: (observer) => backend.subscribeToDocument(collection, documentId, observer),
+    };
+  }, [backend, collection, documentId]);
+
+  return useCachedSource(source);
+}

@@ -1,0 +1,24 @@
+import { ActionError } from "@/domain/ActionError";
+import type { CollectionName, Documents } from "@/domain/collections";
+
+import type { QueryState } from "./useCachedSource";
+import { useDocument } from "./useDocument";
+
+/** Like `useDocument`, but a document that does not exist is a `notFound` error. */
+export function useRequiredDocument<Name extends CollectionName>(
+  collection: Name,
+  documentId: string | null,
+): QueryState<Documents[Name]> {
+  const query = useDocument(collection, documentId);
+  if (query.status !== "ready") {
+    return query;
+  }
+  if (query.data !== null) {
+    return { ...query, data: query.data };
+  }
+  if (query.isCached) {
+    return { status: "loading", retryQuery: query.retryQuery };
+  }
+  const error = new ActionError("notFound", `No document in collection=${collection}`);
+  return { status: "error", error, retryQuery: query.retryQuery };
+}

@@ -1,0 +1,4 @@
+export interface FileSharer {
+  /** Offers `content` as a JSON file named `fileName` through the system share sheet. */
+  shareJsonFile: (fileName: string, content: string) => Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { FileSharer } from "./FileSharer";
+
+export const expoFileSharer: FileSharer = { shareJsonFile: async () => {} };

@@ -1,0 +1,3 @@
+import type { LocationProvider } from "./LocationProvider";
+
+export const expoLocationProvider: LocationProvider = {};

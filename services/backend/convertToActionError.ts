@@ -1,0 +1,25 @@
+import { ActionError, type ErrorDetails, type ErrorReason } from "@/domain/ActionError";
+
+interface FirebaseErrorFields {
+  code?: string;
+  details?: { reason?: ErrorReason; details?: ErrorDetails };
+}
+
+const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
+  "auth/network-request-failed": "offline",
+  "functions/deadline-exceeded": "timeout",
+  "functions/unauthenticated": "unauthenticated",
+  "permission-denied": "permissionDenied",
+  unauthenticated: "unauthenticated",
+  unavailable: "offline",
+};
+
+/** Restores the `ActionError` that a callable sent, or maps a Firebase error code. Anything else is `internal`. */
+export function convertToActionError(error: unknown): ActionError {
+  if (error instanceof ActionError) {
+    return error;
+  }
+  const { code = "", details } = Object(error) as FirebaseErrorFields;
+  const reason = details?.reason ?? REASONS_BY_FIREBASE_CODE[code] ?? "internal";
+  return new ActionError(reason, `Request failed: ${String(error)}`, details?.details);
+}
