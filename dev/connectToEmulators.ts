@@ -1,0 +1,18 @@
+import { connectAuthEmulator, type Persistence } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFunctionsEmulator } from "firebase/functions";
+
+import type { Backend } from "@/services/backend/Backend";
+import { createFirebaseBackend } from "@/services/backend/createFirebaseBackend";
+import { initializeFirebase } from "@/services/backend/initializeFirebase";
+
+import { DEV_PROJECT_ID, EMULATOR_PORTS, getFunctionsUrl } from "./emulators";
+
+export function connectToEmulators(host: string, persistence: Persistence): Backend {
+  const options = { projectId: DEV_PROJECT_ID, apiKey: "emulator" };
+  const clients = initializeFirebase(options, getFunctionsUrl(host), persistence);
+  connectAuthEmulator(clients.auth, `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(clients.firestore, host, EMULATOR_PORTS.firestore);
+  connectFunctionsEmulator(clients.functions, host, EMULATOR_PORTS.functions);
+  return createFirebaseBackend(clients);
+}

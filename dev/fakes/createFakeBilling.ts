@@ -1,0 +1,5 @@
+import type { Billing } from "@/services/adapters/Billing";
+
+export function createFakeBilling(): Billing {
+  return {};
+}

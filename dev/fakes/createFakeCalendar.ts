@@ -1,0 +1,5 @@
+import type { Calendar } from "@/services/adapters/Calendar";
+
+export function createFakeCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationProvider } from "@/services/adapters/LocationProvider";
+
+export function createFakeLocationProvider(): LocationProvider {
+  return {};
+}

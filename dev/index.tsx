@@ -1,0 +1,22 @@
+import { registerRootComponent } from "expo";
+import { type ReactElement, Suspense, use } from "react";
+import { Platform } from "react-native";
+
+import { App } from "@/app/App";
+
+// Each platform loads only its own set-up, because the phone's native modules cannot be imported in a browser.
+const setupPromise =
+  Platform.OS === "web"
+    ? import("./setUpBrowser").then(({ setUpBrowser }) => setUpBrowser())
+    : import("./setUpPhone").then(({ setUpPhone }) => setUpPhone());
+
+function DevApp(): ReactElement {
+  const { adapters } = use(setupPromise);
+  return <App adapters={adapters} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

@@ -1,0 +1,41 @@
+import { browserLocalPersistence } from "firebase/auth";
+
+import { expoPhotoPicker } from "@/services/adapters/expoPhotoPicker";
+
+import { connectToEmulators } from "./connectToEmulators";
+import { createDevAdapters, type DevSetup } from "./createDevAdapters";
+import { browserFileSharer } from "./fakes/browserFileSharer";
+import { createFakeCalendar } from "./fakes/createFakeCalendar";
+import { createFakeLocationProvider } from "./fakes/createFakeLocationProvider";
+import { FakeCodeScanner } from "./fakes/FakeCodeScanner";
+import { FakePositionPickerMap } from "./fakes/FakePositionPickerMap";
+import { FakeVenueMap } from "./fakes/FakeVenueMap";
+import { signInAsUser } from "./signInAsUser";
+
+// Text fields on a phone have no focus ring and grow with their content.
+const PHONE_INPUT_CSS = "input, textarea { outline: none; min-width: 0 } textarea { field-sizing: content }";
+
+/** Replaces the phone's features with fakes. `?userId=<id>` signs in as that user, and `?panel=off` hides the panel. */
+export async function setUpBrowser(): Promise<DevSetup> {
+  document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_INPUT_CSS }));
+
+  const url = new URL(window.location.href);
+  const backend = connectToEmulators(url.hostname, browserLocalPersistence);
+  const userId = url.searchParams.get("userId");
+  if (userId !== null) {
+    await signInAsUser(backend, userId);
+    url.searchParams.delete("userId");
+    window.history.replaceState(null, "", url);
+  }
+
+  const adapters = createDevAdapters(backend, {
+    calendar: createFakeCalendar(),
+    fileSharer: browserFileSharer,
+    locationProvider: createFakeLocationProvider(),
+    photoPicker: expoPhotoPicker,
+    CodeScanner: FakeCodeScanner,
+    PositionPickerMap: FakePositionPickerMap,
+    VenueMap: FakeVenueMap,
+  });
+  return { adapters, isPanelEnabled: url.searchParams.get("panel") !== "off" };
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from "@/services/adapters/PhotoPicker";
+
+export function createFakePhotoPicker(): PhotoPicker {
+  return {};
+}
