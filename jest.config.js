@@ -32,7 +32,7 @@ function createNativeProject(platform) {
     testMatch: ["<rootDir>/test/{screens,services}/**/*.test.{ts,tsx}"],
     setupFilesAfterEnv: ["<rootDir>/test/screens/support/setUpNativeMocks.ts"],
     transformIgnorePatterns: [
-      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry|@gorhom|@shopify|standard-navigation))",
+      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry|@gorhom|@shopify|standard-navigation|marked))",
       "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
     ],
   };

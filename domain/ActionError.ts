@@ -29,7 +29,23 @@ type CommonErrorReason =
   | "timeout"
   | "internal";
 
-export type ErrorReason = CommonErrorReason | AccountErrorReason;
+export type ErrorReason =
+  | CommonErrorReason
+  | AccountErrorReason
+  | BookingErrorReason
+  | CheckInErrorReason
+  | CompanionErrorReason
+  | FeedbackErrorReason
+  | MatchErrorReason
+  | MembershipErrorReason
+  | OrderErrorReason
+  | PartnerErrorReason
+  | ProfileErrorReason
+  | RequestErrorReason
+  | ReviewErrorReason
+  | SafetyErrorReason
+  | SignInErrorReason
+  | SlotErrorReason;
 
 export interface ErrorDetails {
   /** The exhausted quota of a `quotaExceeded` error. */

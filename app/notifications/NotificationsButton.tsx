@@ -3,13 +3,17 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
 
+import { useUnreadNotifications } from "./useUnreadNotifications";
+
 export function NotificationsButton(): ReactElement {
   const navigation = useNavigation();
+  const unreadCount = useUnreadNotifications()?.length ?? 0;
 
   return (
     <IconButton
       icon="notifications-outline"
       label="Notifications"
+      badgeCount={unreadCount}
       onPress={() => navigation.navigate("Notifications")}
     />
   );

@@ -1,3 +1,18 @@
+import { useEffect } from "react";
+
+import { useAdapters } from "@/contexts/AdaptersContext";
+import { useSession } from "@/contexts/SessionContext";
+
+import { useOpenNotification } from "./useOpenNotification";
+
+/** Displays the signed-in user's pushes for as long as it is mounted, and opens the one that they tap. */
 export function PushListener(): null {
+  const { push, crashReporter } = useAdapters();
+  const { userId } = useSession();
+  const openNotification = useOpenNotification();
+
+  useEffect(() => push.register(userId, crashReporter.reportError), [crashReporter, push, userId]);
+  useEffect(() => push.onMessage(openNotification), [openNotification, push]);
+
   return null;
 }

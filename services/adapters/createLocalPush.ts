@@ -1,6 +1,63 @@
-import type { Backend } from "../backend/Backend";
-import type { Push } from "./Push";
+import * as Notifications from "expo-notifications";
 
-export function createLocalPush(_backend: Backend): Push {
-  return {};
+import type { UserNotification } from "@/domain/models/notification";
+import { NOTIFICATION_TEXT } from "@/domain/notificationText";
+
+import type { Backend } from "../backend/Backend";
+import { subscribeToNewNotifications } from "../subscribeToNewNotifications";
+import type { Push, PushMessage, PushPermission } from "./Push";
+
+function convertPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) {
+    return "granted";
+  }
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+async function getPermission(): Promise<PushPermission> {
+  return convertPermission(await Notifications.getPermissionsAsync());
+}
+
+async function displayNotification({ id, userId, type, targetId }: UserNotification): Promise<void> {
+  if ((await getPermission()) === "granted") {
+    const content = { ...NOTIFICATION_TEXT[type], data: { id, userId, type, targetId } satisfies PushMessage };
+    await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: null });
+  }
+}
+
+/** Displays notifications from a Firestore listener, so they arrive only while the app runs. */
+export function createLocalPush(backend: Backend): Push {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  });
+
+  return {
+    register(userId, onError) {
+      const unsubscribe = subscribeToNewNotifications(backend, userId, {
+        onData: (notification) => void displayNotification(notification).catch(onError),
+        onError,
+      });
+      return () => {
+        unsubscribe();
+        Notifications.dismissAllNotificationsAsync().catch(onError);
+      };
+    },
+
+    onMessage(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        if (response !== null) {
+          Notifications.clearLastNotificationResponse();
+          listener(response.notification.request.content.data as PushMessage);
+        }
+      }
+
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+
+    getPermission,
+    requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
+  };
 }

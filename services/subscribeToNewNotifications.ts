@@ -1,0 +1,35 @@
+import type { UserNotification } from "@/domain/models/notification";
+import type { EpochMs } from "@/domain/time";
+
+import type { Backend, Observer, Unsubscribe } from "./backend/Backend";
+import { buildUnreadNotificationsQuery } from "./queries/notificationQueries";
+
+/** Emits each notification that arrives after the first result, once and oldest first. */
+export function subscribeToNewNotifications(
+  backend: Backend,
+  userId: string,
+  { onData, onError }: Observer<UserNotification>,
+): Unsubscribe {
+  let initialNewestAt: EpochMs | null = null;
+  const emittedKeys = new Set<string>();
+
+  return backend.subscribeToQuery(buildUnreadNotificationsQuery(userId), {
+    onData(notifications) {
+      initialNewestAt ??= notifications[0]?.createdAt ?? 0;
+      for (const notification of [...notifications].reverse()) {
+        // A conversation reuses one notification id for its messages.
+        const key = `${notification.id}/${notification.createdAt}`;
+        if (notification.createdAt > initialNewestAt && !emittedKeys.has(key)) {
+          emittedKeys.add(key);
+          onData(notification);
+        }
+      }
+    },
+    onError(error) {
+      // The listener loses its permission at sign-out, suspension and deletion.
+      if (error.reason !== "permissionDenied") {
+        onError(error);
+      }
+    },
+  });
+}
