@@ -3,6 +3,19 @@ import type { Cuisine, VenueType } from "../options";
 
 export type ReviewStatus = "pending" | "approved" | "rejected";
 
+/**
+ * The review state of a venue, coach or article document. Until its first approval the document mirrors its
+ * submission. From then on it stays `approved` and holds the last approved content.
+ */
+export interface ListingState {
+  reviewStatus: ReviewStatus;
+  rejectReason: string | null;
+  /** True while the document is approved and its owner is active. */
+  isListed: boolean;
+}
+
+export const PENDING_LISTING_STATE: ListingState = { reviewStatus: "pending", rejectReason: null, isListed: false };
+
 /** The reviewed content of a venue's listing. */
 export interface VenueDetails extends Coordinates {
   name: string;
@@ -29,14 +42,10 @@ export interface VenueTable {
 }
 
 /** `venues/{venueId}` */
-export interface Venue extends VenueDetails {
+export interface Venue extends VenueDetails, ListingState {
   id: string;
   ownerId: string;
   /** The geographic cell of the coordinates, from `getCellId`. */
   cellId: string;
   tables: VenueTable[];
-  reviewStatus: ReviewStatus;
-  rejectReason: string | null;
-  /** True while the venue is approved and its owner is active. */
-  isListed: boolean;
 }
