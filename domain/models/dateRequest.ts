@@ -4,6 +4,7 @@ import type { EpochMs } from "../time";
 import type { Participants } from "./pair";
 import type { ReleaseReason } from "./plannedDate";
 
+/** The half-open interval `[start, end)` in which a date may start. */
 export interface TimeWindow {
   start: EpochMs;
   end: EpochMs;
@@ -16,6 +17,7 @@ export interface DateRequest extends Participants {
   matchId: string | null;
   fromUser: string;
   toUser: string;
+  /** Earliest first. */
   windows: TimeWindow[];
   venueType: VenueType;
   /** The sender's city centre, around which venues are offered. */
@@ -25,11 +27,13 @@ export interface DateRequest extends Participants {
   /** True while the request is pending, or accepted with a date that has not ended. */
   isLive: boolean;
   acceptedWindow: TimeWindow | null;
-  /** The date that holds a table for this request. Null before a hold and after the venue releases it. */
+  acceptedAt: EpochMs | null;
+  /** The date that holds a table, or whose end ended the request. Null before a hold and after a release. */
   dateId: string | null;
   /** Why the last table was released, until the next hold. */
   releaseReason: ReleaseReason | null;
   createdAt: EpochMs;
+  /** When the request expires if it is still pending. */
   expiresAt: EpochMs;
   /** When `processDeadlines` expires the request. Null while a table is held, and once the request has ended. */
   deadlineAt: EpochMs | null;

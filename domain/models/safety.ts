@@ -11,6 +11,10 @@ export interface Block {
   createdAt: EpochMs;
 }
 
+export function getBlockId(blockerId: string, blockedId: string): string {
+  return `${blockerId}_${blockedId}`;
+}
+
 export interface ReportedMessage {
   author: "reporter" | "target" | "companion";
   body: string;

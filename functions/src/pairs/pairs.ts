@@ -10,6 +10,11 @@ export async function getPair(context: ServerContext, transaction: Transaction, 
   return snapshot.data() ?? buildEmptyPair(memberIds);
 }
 
+/** Reads outside any transaction. Returns null if the two members have no history. */
+export async function findPair(context: ServerContext, memberIds: MemberIds): Promise<Pair | null> {
+  return (await context.getCollection("pairs").doc(getPairId(memberIds)).get()).data() ?? null;
+}
+
 /** The only writer of pair documents: it keeps `summaryAccessExpiresAt` consistent with the other fields. */
 export function savePair(context: ServerContext, transaction: Transaction, pair: Pair): void {
   const pairRef = context.getCollection("pairs").doc(getPairId(pair.memberIds));

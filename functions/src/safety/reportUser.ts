@@ -1,0 +1,80 @@
+import type { ActionInput } from "../../../domain/actions";
+import type { Pair } from "../../../domain/models/pair";
+import type { Photo } from "../../../domain/models/profile";
+import type { ReportedMessage } from "../../../domain/models/safety";
+import { buildProfileSummary } from "../../../domain/profileSummary";
+import { parseMessage } from "../chat/parseMessage";
+import type { ActionContext } from "../core/context";
+import { listData, requireData } from "../core/documents";
+import { getPhotoPath } from "../photos/getPhotoPath";
+import { listPhotos } from "../photos/profilePhotos";
+import { requirePair } from "./requirePair";
+import { saveReport } from "./saveReport";
+
+const MAX_REPORTED_MESSAGE_COUNT = 50;
+
+/** Returns the pair's newest messages, oldest first. An unsent message has no body and is left out. */
+async function listRecentMessages(context: ActionContext, { conversationId }: Pair): Promise<ReportedMessage[]> {
+  if (conversationId === null) {
+    return [];
+  }
+  const snapshot = await context
+    .getCollection("messages")
+    .where("conversationId", "==", conversationId)
+    .orderBy("sentAt", "desc")
+    .limit(MAX_REPORTED_MESSAGE_COUNT)
+    .get();
+
+  return listData(snapshot)
+    .map(parseMessage)
+    .filter(({ unsent }) => !unsent)
+    .reverse()
+    .map(({ senderId, body, sentAt }) => ({
+      author: senderId === context.userId ? "reporter" : "target",
+      body,
+      sentAt,
+    }));
+}
+
+async function copyPhoto(context: ActionContext, photo: Photo, reportId: string): Promise<void> {
+  const content = await context.blobStore.readFile(photo.storagePath);
+  if (content !== null) {
+    const copyPath = getPhotoPath({ kind: "reported", parentId: reportId, photoId: photo.id });
+    await context.blobStore.writeFile(copyPath, content);
+  }
+}
+
+/** Reads the profile, not its summary, so that it works after a block, a suspension or a deletion request too. */
+export async function reportUser(
+  context: ActionContext,
+  { userId: targetUserId, reason, details }: ActionInput<"reportUser">,
+): Promise<void> {
+  const pair = await requirePair(context, targetUserId);
+  const [profileSnapshot, photos, messages] = await Promise.all([
+    context.getCollection("profiles").doc(targetUserId).get(),
+    context.firestore.runTransaction((transaction) => listPhotos(context, transaction, targetUserId), {
+      readOnly: true,
+    }),
+    listRecentMessages(context, pair),
+  ]);
+  const profile = requireData(profileSnapshot);
+  const { firstName, age, city, values, pace, tastes } = buildProfileSummary(
+    profile,
+    [],
+    context.clock.getCurrentTimeMs(),
+  );
+
+  const reportId = await saveReport(context, {
+    targetUserId,
+    reason,
+    details,
+    evidence: {
+      profile: { firstName, age, city, values, pace, tastes },
+      photoIds: photos.map(({ id }) => id),
+      lateCancellations: profile.lateCancellations,
+      messages,
+    },
+  });
+  // The copies follow the report, so that erasure can find every one. A repeated call completes a failed copy.
+  await Promise.all(photos.map((photo) => copyPhoto(context, photo, reportId)));
+}
