@@ -50,7 +50,7 @@ const DEFAULT_LIMITS: Record<Tier, TierLimits> = {
 export const NEXT_TIER: Record<Tier, Tier | null> = { free: "plus", plus: "pro", pro: null };
 
 /** A plan is free from the instant of its `expiresAt`. */
-export function getEffectiveTier(plan: Plan | null, nowMs: EpochMs): Tier {
+export function getEffectiveTier(plan: Pick<Plan, "tier" | "expiresAt"> | null, nowMs: EpochMs): Tier {
   const isExpired = plan?.expiresAt != null && plan.expiresAt <= nowMs;
   return plan === null || isExpired ? "free" : plan.tier;
 }

@@ -66,3 +66,12 @@ export function calculateQuota(name: QuotaName, usage: Usage, limits: TierLimits
   const remainingCount = limit === null ? null : Math.max(0, limit - usedCount);
   return { name, tier: limits.tier, limit, usedCount, remainingCount, resetsAt };
 }
+
+/** Returns when the daily quota and the spacing next allow a match, or null if they allow one at `nowMs`. */
+export function getNextMatchAt(usage: Usage, limits: TierLimits, nowMs: EpochMs): EpochMs | null {
+  const { remainingCount, resetsAt } = calculateQuota("matches", usage, limits, nowMs);
+  const quotaAvailableAt = remainingCount === 0 && resetsAt !== null ? resetsAt : nowMs;
+  const spacingEndsAt = usage.lastMatchAt === null ? nowMs : usage.lastMatchAt + limits.matchSpacingMs;
+  const nextMatchAt = Math.max(quotaAvailableAt, spacingEndsAt);
+  return nextMatchAt > nowMs ? nextMatchAt : null;
+}

@@ -1,3 +1,4 @@
 export interface MatchRoutes {
+  MatchDetail: { matchId: string };
   VisualPreferences: undefined;
 }

@@ -15,3 +15,12 @@ export interface Plan {
 export interface ReceiptClaim {
   userId: string;
 }
+
+export type PaidTier = Exclude<Tier, "free">;
+
+/** What a store subscription grants. */
+export interface Entitlement {
+  tier: PaidTier;
+  period: BillingPeriod;
+  expiresAt: EpochMs;
+}

@@ -1,0 +1,118 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Column } from "@/components/Column";
+import { Icon } from "@/components/Icon";
+import { SilhouetteIllustration } from "@/components/illustrations/SilhouetteIllustration";
+import { Row } from "@/components/Row";
+import { Touchable } from "@/components/Touchable";
+import { colors } from "@/constants/colors";
+import { radii, sizes, spacing } from "@/constants/layout";
+import type { ProfileSummary } from "@/domain/models/profile";
+import { TRAIT_LABELS } from "@/domain/optionLabels";
+
+import { SafetyButton } from "../safety/SafetyButton";
+import { useMatchPhotoHeight } from "./useMatchPhotoHeight";
+
+// The card's surface at rising opacity. The name sits on the last two stops, so it stays legible on any photo.
+const FADE_COLORS = [`${colors.surface}00`, `${colors.surface}40`, `${colors.surface}B8`, colors.surface] as const;
+const FADE_LOCATIONS = [0, 0.25, 0.55, 1] as const;
+const MAX_TITLE_NAME_LENGTH = 12;
+
+interface MatchPhotoProps {
+  summary: ProfileSummary;
+}
+
+/** The top of a match card. It opens the candidate's full profile. */
+export function MatchPhoto({ summary }: MatchPhotoProps): ReactElement {
+  const navigation = useNavigation();
+  const minHeight = useMatchPhotoHeight();
+  const { userId, firstName, age, city, pace, photos } = summary;
+  const [photo] = photos;
+  const subtitle = `${city} · ${TRAIT_LABELS[pace]}`;
+
+  return (
+    <View>
+      <Touchable
+        aria-label={`${firstName}, ${age}. ${subtitle}. See profile`}
+        onPress={() => navigation.navigate("MemberProfile", { userId, firstName, showsOriginal: false })}
+        style={[styles.photo, { minHeight }]}
+      >
+        <View style={StyleSheet.absoluteFill}>
+          {photo ? (
+            <Image source={photo.blurredDataUri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
+          ) : (
+            <SilhouetteIllustration />
+          )}
+        </View>
+        <LinearGradient colors={FADE_COLORS} locations={FADE_LOCATIONS} style={styles.caption}>
+          <Column isFlexible>
+            <AppText variant={firstName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}>
+              {firstName}, {age}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          </Column>
+          <Row gap="xs" style={styles.profileHint}>
+            {photos.length > 1 && <Icon name="images-outline" size={sizes.iconSmall} />}
+            <AppText variant="badge">{photos.length > 1 ? photos.length : "Profile"}</AppText>
+            <Icon name="chevron-forward" size={sizes.iconSmall} />
+          </Row>
+        </LinearGradient>
+      </Touchable>
+      <Row style={styles.overlay}>
+        <Row gap="xs" style={styles.photoLabel}>
+          <Icon name="eye-off-outline" size={sizes.iconSmall} />
+          <AppText variant="badge" style={styles.photoLabelText}>
+            {photo ? "Softened until you meet" : "No photo"}
+          </AppText>
+        </Row>
+        <View style={styles.safetyButton}>
+          <SafetyButton userId={userId} firstName={firstName} icon="ellipsis-horizontal" />
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { justifyContent: "flex-end" },
+  image: { flex: 1 },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 2 * spacing.xxxl,
+    paddingBottom: spacing.md,
+  },
+  profileHint: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.neutralTint,
+  },
+  overlay: {
+    position: "absolute",
+    top: spacing.md,
+    left: spacing.lg,
+    right: spacing.md,
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  photoLabel: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
+  },
+  photoLabelText: { flexShrink: 1 },
+  safetyButton: { borderRadius: radii.full, backgroundColor: colors.scrim },
+});
