@@ -1,3 +1,7 @@
+import { getQueryData } from "@/hooks/getQueryData";
+
+import { useUnservedOrders } from "./useUnservedOrders";
+
 export function useUnservedOrderCount(): number {
-  return 0;
+  return getQueryData(useUnservedOrders())?.length ?? 0;
 }

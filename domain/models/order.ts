@@ -21,7 +21,9 @@ export interface OrderItem {
   priceMinor: number;
 }
 
-/** `orders/{orderId}` */
+export type OrderStatus = "pending" | "paid" | "served" | "failed" | "refunded";
+
+/** `orders/{orderId}`. The app generates the id, which is also the idempotency key of the charge. */
 export interface Order {
   id: string;
   dateId: string;
@@ -31,8 +33,15 @@ export interface Order {
   items: OrderItem[];
   totalMinor: number;
   currency: string;
-  status: "pending" | "paid" | "served" | "failed" | "refunded";
+  status: OrderStatus;
   createdAt: EpochMs;
-  /** When `processDeadlines` reconciles the order with `Payments`. */
+  /** When `processDeadlines` reconciles the order with `Payments`. On a refunded order, set until the refund is made. */
   reconcileAt: EpochMs | null;
+}
+
+/** A means of payment that the payment vendor stores. Its number never reaches the app or the server. */
+export interface PaymentMethod {
+  id: string;
+  /** Such as "Visa ending 4242". */
+  label: string;
 }
