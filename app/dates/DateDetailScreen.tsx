@@ -1,7 +1,72 @@
 import type { ReactElement } from "react";
 
+import { LoadingRegion } from "@/components/LoadingRegion";
 import { Screen } from "@/components/Screen";
+import { Skeleton } from "@/components/Skeleton";
+import { useSession } from "@/contexts/SessionContext";
+import { type DatePhase, getDatePhase } from "@/domain/datePhase";
+import type { PlannedDate } from "@/domain/models/plannedDate";
+import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
+import { useNow } from "@/hooks/useNow";
+import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
-export function DateDetailScreen(): ReactElement {
-  return <Screen title="DateDetail" />;
+import type { ScreenProps } from "../navigation/routes";
+import { DateNextStep } from "./dateDetail/DateNextStep";
+import { DateNotices } from "./dateDetail/DateNotices";
+import { DateShortcuts } from "./dateDetail/DateShortcuts";
+import { DateTicket } from "./dateDetail/DateTicket";
+import type { DateView } from "./dateDetail/DateView";
+import { FollowUpLinks } from "./dateDetail/FollowUpLinks";
+import { PreparationLinks } from "./dateDetail/PreparationLinks";
+import { OtherMemberHeader } from "./OtherMemberHeader";
+import { QueryScreen } from "./QueryScreen";
+
+const TITLE = "Your date";
+const PREPARATION_PHASES: DatePhase[] = ["held", "confirmed", "checkInOpen", "waitingForOther"];
+
+const SKELETON = (
+  <LoadingRegion>
+    <Skeleton height={260} radius="card" />
+    <Skeleton height={58} radius="field" />
+    <Skeleton height={200} radius="card" />
+  </LoadingRegion>
+);
+
+export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactElement {
+  const { userId } = useSession();
+  const nowMs = useNow();
+  const query = useRequiredDocument("dates", route.params.dateId);
+
+  function renderDate(plannedDate: PlannedDate): ReactElement {
+    const phase = getDatePhase(plannedDate, userId, nowMs);
+    const isPreparing = PREPARATION_PHASES.includes(phase);
+    const view: DateView = {
+      plannedDate,
+      phase,
+      nowMs,
+      userId,
+      otherUserId: getOtherUserId(plannedDate, userId),
+      otherFirstName: getOtherFirstName(plannedDate, userId),
+    };
+
+    return (
+      <Screen
+        header={<OtherMemberHeader title={TITLE} participants={plannedDate} />}
+        footer={<DateNextStep {...view} />}
+        onRefresh={query.retryQuery}
+      >
+        <DateTicket {...view} />
+        <DateNotices {...view} />
+        {(isPreparing || phase === "checkedIn") && <DateShortcuts {...view} />}
+        {isPreparing && <PreparationLinks {...view} />}
+        {(phase === "checkedIn" || phase === "completed") && <FollowUpLinks {...view} />}
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryScreen title={TITLE} query={query} skeleton={SKELETON}>
+      {renderDate}
+    </QueryScreen>
+  );
 }

@@ -1,7 +1,15 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/Screen";
+import { useOwnProfile } from "@/hooks/useOwnProfile";
 
-export function DateRequestScreen(): ReactElement {
-  return <Screen title="DateRequest" />;
+import type { ScreenProps } from "../navigation/routes";
+import { QueryScreen } from "./QueryScreen";
+import { DateRequestForm } from "./requestForm/DateRequestForm";
+
+export function DateRequestScreen({ route }: ScreenProps<"DateRequest">): ReactElement {
+  return (
+    <QueryScreen title="Request a date" query={useOwnProfile()}>
+      {({ timeZone }) => <DateRequestForm {...route.params} timeZone={timeZone} />}
+    </QueryScreen>
+  );
 }

@@ -1,7 +1,36 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/Screen";
+import { useSession } from "@/contexts/SessionContext";
+import type { DateRequest } from "@/domain/models/dateRequest";
+import { getRequestPhase } from "@/domain/requestPhase";
+import { useNow } from "@/hooks/useNow";
+import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
-export function RequestDetailScreen(): ReactElement {
-  return <Screen title="RequestDetail" />;
+import type { ScreenProps } from "../navigation/routes";
+import { QueryScreen } from "./QueryScreen";
+import { ReceivedRequest } from "./requestDetail/ReceivedRequest";
+import { ResolvedRequest } from "./requestDetail/ResolvedRequest";
+import { SentRequest } from "./requestDetail/SentRequest";
+
+export function RequestDetailScreen({ route }: ScreenProps<"RequestDetail">): ReactElement {
+  const { userId } = useSession();
+  const nowMs = useNow();
+  const query = useRequiredDocument("dateRequests", route.params.requestId);
+
+  function renderRequest(request: DateRequest): ReactElement {
+    switch (getRequestPhase(request, userId, nowMs)) {
+      case "received":
+        return <ReceivedRequest request={request} nowMs={nowMs} />;
+      case "sent":
+        return <SentRequest request={request} nowMs={nowMs} />;
+      default:
+        return <ResolvedRequest request={request} nowMs={nowMs} />;
+    }
+  }
+
+  return (
+    <QueryScreen title="Date request" query={query}>
+      {renderRequest}
+    </QueryScreen>
+  );
 }

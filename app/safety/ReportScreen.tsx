@@ -1,7 +1,15 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Screen } from "@/components/Screen";
+import type { ScreenProps } from "../navigation/routes";
+import { ReportConfirmation } from "./ReportConfirmation";
+import { ReportForm } from "./ReportForm";
 
-export function ReportScreen(): ReactElement {
-  return <Screen title="Report" />;
+export function ReportScreen({ navigation, route }: ScreenProps<"Report">): ReactElement {
+  const [isSent, setIsSent] = useState(false);
+
+  return isSent ? (
+    <ReportConfirmation target={route.params} onBlocked={() => navigation.popToTop()} />
+  ) : (
+    <ReportForm target={route.params} onSent={() => setIsSent(true)} />
+  );
 }

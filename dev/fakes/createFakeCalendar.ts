@@ -1,5 +1,5 @@
 import type { Calendar } from "@/services/adapters/Calendar";
 
 export function createFakeCalendar(): Calendar {
-  return {};
+  return { addEvent: () => Promise.resolve("saved") };
 }

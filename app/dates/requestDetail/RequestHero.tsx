@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Svg } from "react-native-svg";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { Column } from "@/components/Column";
+import { Glow } from "@/components/illustrations/Glow";
+import { MemberAvatar } from "@/components/MemberAvatar";
+import { Row } from "@/components/Row";
+import { sizes, spacing } from "@/constants/layout";
+import { useSession } from "@/contexts/SessionContext";
+import type { DateRequest } from "@/domain/models/dateRequest";
+import { VENUE_TYPE_LABELS } from "@/domain/optionLabels";
+import { getOtherUserId } from "@/domain/participants";
+import { getQueryData } from "@/hooks/getQueryData";
+import { useDocument } from "@/hooks/useDocument";
+
+import type { PhaseBadge } from "../phaseBadges";
+
+const GLOW_SIZE = 240;
+
+interface RequestHeroProps {
+  request: DateRequest;
+  title: string;
+  message: string;
+  badge: PhaseBadge;
+}
+
+export function RequestHero({ request, title, message, badge }: RequestHeroProps): ReactElement {
+  const navigation = useNavigation();
+  const otherUserId = getOtherUserId(request, useSession().userId);
+  const summary = getQueryData(useDocument("profileSummaries", otherUserId));
+
+  return (
+    <Column gap="sm" style={styles.hero}>
+      <View style={styles.portrait}>
+        <View style={styles.glow}>
+          <Svg viewBox="0 0 100 100" width={GLOW_SIZE} height={GLOW_SIZE} aria-hidden>
+            <Glow cx={50} cy={50} r={40} />
+          </Svg>
+        </View>
+        <MemberAvatar userId={otherUserId} size={sizes.avatarLarge} />
+      </View>
+      <AppText variant="heading" align="center" role="heading">
+        {title}
+      </AppText>
+      <AppText color="textMuted" align="center">
+        {message}
+      </AppText>
+      <Row isWrapping style={styles.badges}>
+        <Badge {...badge} />
+        <Badge label={VENUE_TYPE_LABELS[request.venueType]} icon="storefront-outline" />
+      </Row>
+      {summary !== null && (
+        <Button
+          label={`About ${summary.firstName}, ${summary.age}`}
+          variant="text"
+          onPress={() =>
+            navigation.navigate("MemberProfile", {
+              userId: otherUserId,
+              firstName: summary.firstName,
+              showsOriginal: false,
+            })
+          }
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: spacing.xl },
+  portrait: { alignItems: "center", justifyContent: "center", marginBottom: spacing.sm },
+  glow: { position: "absolute", pointerEvents: "none" },
+  badges: { justifyContent: "center", marginTop: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { Column } from "@/components/Column";
+import type { IconName } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Sheet } from "@/components/Sheet";
+
+import { BlockAction } from "./BlockAction";
+import { formatBlockConsequence } from "./formatBlockConsequence";
+import { SafetyOptions } from "./SafetyOptions";
+
+interface SafetyButtonProps {
+  userId: string;
+  firstName: string;
+  icon?: IconName;
+  onBlocked?: () => void;
+}
+
+/** Opens a sheet with Report, Block, the safety standards and the emergency number. */
+export function SafetyButton({
+  userId,
+  firstName,
+  icon = "shield-checkmark-outline",
+  onBlocked,
+}: SafetyButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
+  function openSheet(): void {
+    setIsConfirmingBlock(false);
+    setIsOpen(true);
+  }
+
+  function handleBlocked(): void {
+    closeSheet();
+    onBlocked?.();
+  }
+
+  return (
+    <>
+      <IconButton icon={icon} label="Safety" onPress={openSheet} />
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title={isConfirmingBlock ? `Block ${firstName}?` : "Your safety"}
+        message={
+          isConfirmingBlock ? formatBlockConsequence(firstName) : "If something feels wrong, you never owe a reason."
+        }
+      >
+        {isConfirmingBlock ? (
+          <Column gap="sm">
+            <BlockAction userId={userId} firstName={firstName} onBlocked={handleBlocked} />
+            <Button label="Not now" variant="secondary" onPress={closeSheet} />
+          </Column>
+        ) : (
+          <SafetyOptions
+            userId={userId}
+            firstName={firstName}
+            onBlock={() => setIsConfirmingBlock(true)}
+            onClose={closeSheet}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
