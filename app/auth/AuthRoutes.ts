@@ -1,7 +1,9 @@
+import type { Contact, ContactKind } from "@/domain/contact";
+
 export interface AuthRoutes {
   Welcome: undefined;
-  SignIn: { kind: "email" | "phone" };
-  VerifyCode: { contact: string };
+  SignIn: { kind: ContactKind };
+  VerifyCode: { contact: Contact };
   BirthDate: undefined;
   Underage: undefined;
   Consent: undefined;

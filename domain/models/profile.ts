@@ -30,18 +30,20 @@ export interface Profile extends Coordinates {
   lateCancellations: LateCancellation[];
 }
 
-/** `photos/{photoId}` */
-export interface Photo {
-  id: string;
-  userId: string;
-  /** The original's path in the blob store: `users/{userId}/photos/{photoId}.jpg`. */
-  storagePath: string;
-  order: number;
-}
-
 export interface BlurredPhoto {
   id: string;
   blurredDataUri: string;
+}
+
+/** `photos/{photoId}` */
+export interface Photo extends BlurredPhoto {
+  userId: string;
+  /** The original's path in the blob store: `users/{userId}/photos/{photoId}.jpg`. */
+  storagePath: string;
+  /** 1 to 3, with no gaps. */
+  order: number;
+  /** From `createPhotoDescriptor`, for the comparison with visual references. */
+  descriptor: number[];
 }
 
 /** `profileSummaries/{userId}`: everything that another member may read about a member. */

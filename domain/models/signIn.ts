@@ -10,8 +10,12 @@ export interface ContactRecord {
 
 /** `signInCodes/{keyed hash of the normalized contact}` */
 export interface SignInCode {
+  /** Null once the code has been used. */
   codeHash: string | null;
   expiresAt: EpochMs;
   attemptCount: number;
+  /** When each code of the last 24 hours was sent, oldest first. */
   sentTimes: EpochMs[];
+  /** For the TTL policy. */
+  deleteAt: Date;
 }

@@ -1,1 +1,4 @@
-export interface PhotoPicker {}
+export interface PhotoPicker {
+  /** Resolves with the chosen photo as a resized JPEG in base64, or with null if the user cancels. */
+  pickPhoto: () => Promise<string | null>;
+}

@@ -1,5 +1,10 @@
-import type { Request } from "firebase-functions/https";
+import type { IncomingMessage } from "node:http";
 
-export function getClientIpAddress(request: Request): string {
-  return request.ip ?? "unknown";
+/**
+ * Google's front end appends the peer's address to `X-Forwarded-For`. The client controls every earlier entry,
+ * including the first, which Express reports as `request.ip`.
+ */
+export function getClientIpAddress({ headers, socket }: IncomingMessage): string {
+  const forwardedAddress = headers["x-forwarded-for"]?.toString().split(",").at(-1)?.trim();
+  return forwardedAddress ?? socket.remoteAddress ?? "unknown";
 }

@@ -1,0 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { IconButton } from "@/components/IconButton";
+
+/** Lets a user who has not finished registering sign out or delete the account. */
+export function SettingsButton(): ReactElement {
+  const navigation = useNavigation();
+
+  return <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate("Settings")} />;
+}

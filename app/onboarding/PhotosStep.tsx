@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useFormContext } from "react-hook-form";
+
+import { PhotoEditor } from "@/app/profile/photos/PhotoEditor";
+import { usePhotoEditor } from "@/app/profile/photos/usePhotoEditor";
+import type { ProfileFormValues } from "@/app/profile/questions/profileForm";
+import { QuestionHeading } from "@/app/profile/questions/QuestionHeading";
+import { FooterAction } from "@/components/FooterAction";
+import { Screen } from "@/components/Screen";
+import { useAdapters } from "@/contexts/AdaptersContext";
+import { useSession } from "@/contexts/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { playSuccessHaptic } from "@/services/haptics";
+
+import { DRAFT_STORAGE_KEY } from "./onboardingDraft";
+import { OnboardingHeader } from "./OnboardingHeader";
+
+/** The last step, which submits the answers of all the others. */
+export function PhotosStep(): ReactElement {
+  const { crashReporter } = useAdapters();
+  const { storage } = useSession();
+  const { getValues } = useFormContext<ProfileFormValues>();
+  const photoEditor = usePhotoEditor();
+  const completeOnboarding = useAction("completeOnboarding");
+
+  function handleCompleted(): void {
+    playSuccessHaptic();
+    storage.removeValue(DRAFT_STORAGE_KEY).catch(crashReporter.reportError);
+  }
+
+  return (
+    <Screen
+      header={<OnboardingHeader stepName="photos" />}
+      offlineMessage="You’re offline. Your answers are saved."
+      footer={
+        <FooterAction
+          label="Finish"
+          hint={photoEditor.isAdding ? "Adding your photo…" : "Photos are optional. You can add them later."}
+          onPress={() => completeOnboarding.runAction(getValues(), { onSuccess: handleCompleted })}
+          isDisabled={photoEditor.isAdding}
+          isPending={completeOnboarding.isPending}
+          error={completeOnboarding.error}
+        />
+      }
+    >
+      <QuestionHeading
+        title="Last of all, add a photo or two"
+        companionText="Up to three, just as you are. There are no filters here."
+      />
+      <PhotoEditor {...photoEditor} />
+    </Screen>
+  );
+}

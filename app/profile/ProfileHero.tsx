@@ -1,0 +1,77 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { SilhouetteIllustration } from "@/components/illustrations/SilhouetteIllustration";
+import { Row } from "@/components/Row";
+import { colors } from "@/constants/colors";
+import { radii, sizes, spacing } from "@/constants/layout";
+import type { ProfileSummary } from "@/domain/models/profile";
+
+import { PhotoPager } from "./photos/PhotoPager";
+
+const PHOTO_ASPECT_RATIO = 5 / 6;
+
+interface ProfileHeroProps {
+  summary: ProfileSummary;
+  showsOriginal: boolean;
+}
+
+export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): ReactElement {
+  const width = useWindowDimensions().width - 2 * spacing.screen;
+  const hasPhotos = summary.photos.length > 0;
+
+  return (
+    <View style={styles.card}>
+      {hasPhotos ? (
+        <PhotoPager summary={summary} showsOriginal={showsOriginal} width={width} height={width / PHOTO_ASPECT_RATIO} />
+      ) : (
+        <View style={styles.placeholder}>
+          <SilhouetteIllustration />
+        </View>
+      )}
+      {!(hasPhotos && showsOriginal) && (
+        <Row gap="xs" style={styles.photoStatus}>
+          <Icon name="eye-off-outline" size={sizes.iconSmall} />
+          <AppText variant="badge">{hasPhotos ? "Softened until you meet" : "No photo"}</AppText>
+        </Row>
+      )}
+      <LinearGradient
+        colors={[colors.transparent, colors.scrim, colors.surface]}
+        locations={[0, 0.5, 1]}
+        style={styles.caption}
+      >
+        <AppText variant="title" role="heading">
+          {summary.firstName}, {summary.age}
+        </AppText>
+        <AppText>{summary.city}</AppText>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
+  placeholder: { height: 300 },
+  photoStatus: {
+    position: "absolute",
+    top: spacing.md,
+    left: spacing.md,
+    minHeight: 28,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
+    pointerEvents: "none",
+  },
+  caption: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: spacing.screen,
+    paddingTop: spacing.xxxl,
+    pointerEvents: "none",
+  },
+});
