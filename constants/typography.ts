@@ -21,6 +21,7 @@ export const typography = {
   subheading: { fontFamily: "Fraunces_600SemiBold", fontSize: 20, lineHeight: 26 },
   companion: { fontFamily: "Fraunces_400Regular_Italic", fontSize: 17, lineHeight: 23 },
   body: { fontFamily: "Montserrat_500Medium", fontSize: 15, lineHeight: 22 },
+  reading: { fontFamily: "Montserrat_500Medium", fontSize: 16, lineHeight: 26 },
   bodyStrong: { fontFamily: "Montserrat_600SemiBold", fontSize: 15, lineHeight: 22 },
   input: { fontFamily: "Montserrat_500Medium", fontSize: 16 },
   button: { fontFamily: "Montserrat_700Bold", fontSize: 16, lineHeight: 22 },

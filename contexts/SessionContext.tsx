@@ -16,7 +16,7 @@ const SessionContext = createContext<Session | null>(null);
 
 /** Renders nothing until the stored session has loaded. A change of user wipes what earlier users stored. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
-  const { backend, crashReporter } = useAdapters();
+  const { backend, crashReporter, fileSharer } = useAdapters();
   const [session, setSession] = useState<Session | null | "loading">("loading");
 
   useEffect(() => {
@@ -26,6 +26,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
       storage?.closeStorage();
       clearUserStorage(userId).catch(crashReporter.reportError);
       if (userId === null) {
+        fileSharer.deleteSharedFiles();
         setSession(null);
         return;
       }
@@ -35,7 +36,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
       queryCache.pruneStoredResults().catch(crashReporter.reportError);
       setSession({ userId, storage, queryCache });
     });
-  }, [backend, crashReporter]);
+  }, [backend, crashReporter, fileSharer]);
 
   if (session === "loading") {
     return null;

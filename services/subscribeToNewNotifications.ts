@@ -1,17 +1,18 @@
 import type { UserNotification } from "@/domain/models/notification";
 import type { EpochMs } from "@/domain/time";
 
-import type { Backend, Observer, Unsubscribe } from "./backend/Backend";
+import type { PushRegistration } from "./adapters/Push";
+import type { Backend, Unsubscribe } from "./backend/Backend";
 import { buildUnreadNotificationsQuery } from "./queries/notificationQueries";
 
-/** Emits each notification that arrives after the first result, once and oldest first. */
+/** Displays each notification that arrives after the first result, once and oldest first. */
 export function subscribeToNewNotifications(
   backend: Backend,
-  userId: string,
-  { onData, onError }: Observer<UserNotification>,
+  { userId, shouldDisplay, onError }: PushRegistration,
+  displayNotification: (notification: UserNotification) => void,
 ): Unsubscribe {
   let initialNewestAt: EpochMs | null = null;
-  const emittedKeys = new Set<string>();
+  const handledKeys = new Set<string>();
 
   return backend.subscribeToQuery(buildUnreadNotificationsQuery(userId), {
     onData(notifications) {
@@ -19,9 +20,11 @@ export function subscribeToNewNotifications(
       for (const notification of [...notifications].reverse()) {
         // A conversation reuses one notification id for its messages.
         const key = `${notification.id}/${notification.createdAt}`;
-        if (notification.createdAt > initialNewestAt && !emittedKeys.has(key)) {
-          emittedKeys.add(key);
-          onData(notification);
+        if (notification.createdAt > initialNewestAt && !handledKeys.has(key)) {
+          handledKeys.add(key);
+          if (shouldDisplay(notification)) {
+            displayNotification(notification);
+          }
         }
       }
     },

@@ -9,6 +9,7 @@ import { useUser } from "@/contexts/UserContext";
 import { getAccountStage } from "@/domain/accountStage";
 
 import type { ScreenProps } from "../navigation/routes";
+import { DownloadDataRow } from "./DownloadDataRow";
 import { EmailNotificationsSection } from "./EmailNotificationsSection";
 import { HelpSection } from "./HelpSection";
 import { MemberSettings } from "./MemberSettings";
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
       <HelpSection />
       <Section title="Account">
         <ListGroup>
+          <DownloadDataRow />
           <ListRow icon="log-out-outline" title="Sign out" onPress={() => setIsSignOutOpen(true)} />
           <ListRow
             icon="trash-outline"

@@ -15,12 +15,9 @@ export function createFakePush(backend: Backend): FakePush {
   let permission: PushPermission = "undetermined";
 
   return {
-    register(userId, onError) {
-      const unsubscribe = subscribeToNewNotifications(backend, userId, {
-        onData(notification) {
-          displayedMessages = [notification, ...displayedMessages.filter(({ id }) => id !== notification.id)];
-        },
-        onError,
+    register(registration) {
+      const unsubscribe = subscribeToNewNotifications(backend, registration, (notification) => {
+        displayedMessages = [notification, ...displayedMessages.filter(({ id }) => id !== notification.id)];
       });
       return () => {
         unsubscribe();

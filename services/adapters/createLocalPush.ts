@@ -33,14 +33,13 @@ export function createLocalPush(backend: Backend): Push {
   });
 
   return {
-    register(userId, onError) {
-      const unsubscribe = subscribeToNewNotifications(backend, userId, {
-        onData: (notification) => void displayNotification(notification).catch(onError),
-        onError,
+    register(registration) {
+      const unsubscribe = subscribeToNewNotifications(backend, registration, (notification) => {
+        displayNotification(notification).catch(registration.onError);
       });
       return () => {
         unsubscribe();
-        Notifications.dismissAllNotificationsAsync().catch(onError);
+        Notifications.dismissAllNotificationsAsync().catch(registration.onError);
       };
     },
 

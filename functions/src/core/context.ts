@@ -27,11 +27,13 @@ export interface ServerDependencies {
   smsAddressTemplate: string | null;
 }
 
-export interface ServerContext extends ServerDependencies {
+export interface DatabaseContext {
   auth: Auth;
   firestore: Firestore;
   getCollection: <Name extends CollectionName>(name: Name) => CollectionReference<Documents[Name], Documents[Name]>;
 }
+
+export interface ServerContext extends DatabaseContext, ServerDependencies {}
 
 /** The context of an action whose caller has passed the router's checks. */
 export interface ActionContext extends ServerContext {
@@ -40,13 +42,16 @@ export interface ActionContext extends ServerContext {
   user: User;
 }
 
-export function createServerContext(app: App, dependencies: ServerDependencies): ServerContext {
+export function createDatabaseContext(app: App): DatabaseContext {
   const firestore = getFirestore(app);
   return {
-    ...dependencies,
     auth: getAuth(app),
     firestore,
     getCollection: <Name extends CollectionName>(name: Name) =>
       firestore.collection(name) as CollectionReference<Documents[Name], Documents[Name]>,
   };
+}
+
+export function createServerContext(app: App, dependencies: ServerDependencies): ServerContext {
+  return { ...createDatabaseContext(app), ...dependencies };
 }

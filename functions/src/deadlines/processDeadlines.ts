@@ -1,3 +1,4 @@
+import { applyStatusEffects } from "../account/applyStatusEffects";
 import { sendDateReminder } from "../booking/sendDateReminder";
 import type { ServerContext } from "../core/context";
 import { type DeadlineJob, type JobResult, processDueDocuments } from "../core/processDueDocuments";
@@ -9,6 +10,7 @@ import { processDateDeadline } from "./processDateDeadline";
 // Dates precede requests, because a released hold can leave its request due. The jobs that call a vendor come last,
 // so that a slow vendor delays no state change.
 const DEADLINE_JOBS: DeadlineJob[] = [
+  { collection: "users", deadlineField: "statusEffectsDueAt", processDocument: applyStatusEffects },
   { collection: "dates", deadlineField: "deadlineAt", processDocument: processDateDeadline },
   { collection: "dateRequests", deadlineField: "deadlineAt", processDocument: expireDateRequest },
   { collection: "dates", deadlineField: "reminderAt", processDocument: sendDateReminder },

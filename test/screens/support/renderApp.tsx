@@ -31,7 +31,7 @@ export async function renderApp(backend: Backend, overrides: Partial<Adapters> =
     billing: createFakeBilling(),
     calendar: createFakeCalendar(),
     crashReporter: { reportError: jest.fn() },
-    fileSharer: { shareJsonFile: jest.fn().mockResolvedValue(undefined) },
+    fileSharer: { shareJsonFile: jest.fn().mockResolvedValue(undefined), deleteSharedFiles: jest.fn() },
     locationProvider: createFakeLocationProvider(),
     photoPicker: createFakePhotoPicker(),
     push: createFakePush(backend),
