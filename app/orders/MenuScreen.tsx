@@ -8,12 +8,11 @@ import { ListGroup } from "@/components/ListGroup";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
-import { TabHeader } from "@/components/TabHeader";
 import { useUser } from "@/contexts/UserContext";
 import { groupMenuItems, MAX_MENU_ITEM_COUNT } from "@/domain/menu";
 import { getQueryData } from "@/hooks/getQueryData";
 
-import { HeaderActions } from "../navigation/HeaderActions";
+import { VenueTabHeader } from "../venue/VenueTabHeader";
 import { MenuEditorRow } from "./MenuEditorRow";
 import { useMenu } from "./useMenu";
 
@@ -35,11 +34,7 @@ export function MenuScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      header={<TabHeader title="Menu" overline={menu?.venue.name} actions={<HeaderActions />} />}
-      footer={footer}
-      onRefresh={menuQuery.retryQuery}
-    >
+    <Screen header={<VenueTabHeader title="Menu" />} footer={footer} onRefresh={menuQuery.retryQuery}>
       {menu?.menuItems.length === 0 && (
         <EmptyState
           illustration={<MenuCardIllustration />}

@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { TabHeader } from "@/components/TabHeader";
 import { spacing } from "@/constants/layout";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useOwnVenue } from "@/hooks/useOwnVenue";
 
-import { HeaderActions } from "../navigation/HeaderActions";
+import { VenueTabHeader } from "../venue/VenueTabHeader";
 import { ClosedOrderList } from "./ClosedOrderList";
 import { UnservedOrderList } from "./UnservedOrderList";
 import { useUnservedOrderCount } from "./useUnservedOrderCount";
@@ -21,7 +20,7 @@ export function OrdersScreen(): ReactElement {
 
   return (
     <Screen
-      header={<TabHeader title="Orders" overline={venue?.name} actions={<HeaderActions />} />}
+      header={<VenueTabHeader title="Orders" />}
       isScrollable={false}
       offlineMessage="You’re offline. Reconnect to get new orders, serve or refund."
     >

@@ -4,7 +4,16 @@ import { Timestamp } from "firebase-admin/firestore";
 
 import { handleMessageWrite } from "@/functions/src/chat/handleMessageWrite";
 
+import { buildConversation } from "../builders/conversations";
 import type { TestServer } from "../support/TestServer";
+import { createUser } from "./accounts";
+
+/** Creates the users `maya`, `theo` and `outsider`, and the open `conversation-1` of the first two, with no date. */
+export async function createConversation(server: TestServer): Promise<void> {
+  const conversation = buildConversation();
+  await Promise.all([...conversation.memberIds, "outsider"].map((id) => createUser(server, { id })));
+  await server.getCollection("conversations").doc(conversation.id).set(conversation);
+}
 
 /** Stores a message as the app does, sent at the time of `server.clock`, and returns its id. Runs no trigger. */
 export async function storeMessage(
