@@ -13,12 +13,25 @@ export interface CompanionMessage {
   createdAt: EpochMs;
 }
 
+/** The id of a member's message. The user id keeps one member's `clientMessageId` from addressing another's document. */
+export function getCompanionMessageId(clientMessageId: string, userId: string): string {
+  return `${clientMessageId}_${userId}`;
+}
+
 /** `openers/{dateId}_{userId}`: the latest openers that a member drafted for a date. */
 export interface OpenerSet {
   userId: string;
   dateId: string;
   /** The member whom the openers describe. Their erasure deletes the set. */
   otherUserId: string;
+  /** The `draftId` of the `draftOpeners` call that stored the set. */
+  draftId: string;
   openers: string[];
   createdAt: EpochMs;
+}
+
+export const OPENER_COUNT = 3;
+
+export function getOpenerSetId(dateId: string, userId: string): string {
+  return `${dateId}_${userId}`;
 }

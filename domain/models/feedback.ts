@@ -1,5 +1,8 @@
 import type { Trait } from "../options";
 import type { EpochMs } from "../time";
+import type { PlannedDate } from "./plannedDate";
+
+export const MAX_RATING = 5;
 
 /** `feedback/{dateId}_{userId}`, private to its author. */
 export interface Feedback {
@@ -10,6 +13,8 @@ export interface Feedback {
   rating: number | null;
   again: boolean | null;
   notes: string;
+  /** The pair's conversation, if it was open once this feedback had been applied. */
+  conversationId: string | null;
   createdAt: EpochMs;
 }
 
@@ -17,10 +22,18 @@ export function getFeedbackId(dateId: string, userId: string): string {
   return `${dateId}_${userId}`;
 }
 
-/** `preferenceMemories/{userId}` */
-export interface PreferenceMemory {
-  userId: string;
+export function acceptsFeedback({ status }: PlannedDate): boolean {
+  return status === "checkedIn" || status === "completed";
+}
+
+/** Each list is ordered newest first, and no trait is in both. */
+export interface TraitPreferences {
   liked: Trait[];
   disliked: Trait[];
+}
+
+/** `preferenceMemories/{userId}` */
+export interface PreferenceMemory extends TraitPreferences {
+  userId: string;
   updatedAt: EpochMs;
 }

@@ -5,10 +5,13 @@ export interface ModelMessage {
   content: string;
 }
 
-export interface ModelRequest {
+export interface Prompt {
   task: "matchReason" | "openers" | "chat" | "feedbackTraits";
-  modelTier: ModelTier;
   messages: ModelMessage[];
+}
+
+export interface ModelRequest extends Prompt {
+  modelTier: ModelTier;
 }
 
 export interface LanguageModel {

@@ -1,0 +1,59 @@
+import type { Transaction } from "firebase-admin/firestore";
+
+import { ActionError } from "../../../domain/ActionError";
+import type { ActionInput } from "../../../domain/actions";
+import { acceptsFeedback, type Feedback, getFeedbackId } from "../../../domain/models/feedback";
+import { getOtherUserId } from "../../../domain/participants";
+import { inferRatingPreferences, mergePreferences } from "../../../domain/preferenceMemory";
+import { applyMeetingAnswer, loadCompletion } from "../booking/completeDate";
+import { getMemberDate } from "../booking/dateDocuments";
+import { assertCallerActive } from "../core/activeUsers";
+import type { ActionContext } from "../core/context";
+import { requireData } from "../core/documents";
+import { getCallerPreferences, saveCallerPreferences } from "./preferenceMemories";
+import { updateMemoryFromNotes } from "./updateMemoryFromNotes";
+
+type Answers = Pick<Feedback, "dateId" | "met" | "rating" | "again" | "notes">;
+
+/** Returns false, and writes nothing, if the caller has already given feedback on the date. */
+async function createFeedback(context: ActionContext, transaction: Transaction, answers: Answers): Promise<boolean> {
+  const { userId } = context;
+  const feedbackRef = context.getCollection("feedback").doc(getFeedbackId(answers.dateId, userId));
+  const plannedDate = await getMemberDate(context, transaction, answers.dateId);
+  if ((await transaction.get(feedbackRef)).exists) {
+    return false;
+  }
+  if (!acceptsFeedback(plannedDate)) {
+    throw new ActionError(
+      "feedbackNotOpen",
+      `dateId=${answers.dateId} accepts no feedback: status=${plannedDate.status}`,
+    );
+  }
+
+  await assertCallerActive(context, transaction);
+  const completion = await loadCompletion(context, transaction, plannedDate);
+  const summaries = context.getCollection("profileSummaries");
+  const ownSummary = requireData(await transaction.get(summaries.doc(userId)));
+  const otherSummary = (await transaction.get(summaries.doc(getOtherUserId(plannedDate, userId)))).data();
+  const preferences = await getCallerPreferences(context, transaction);
+
+  const { conversationId } = applyMeetingAnswer(context, transaction, completion, answers.met);
+  transaction.create(feedbackRef, { ...answers, userId, conversationId, createdAt: context.clock.getCurrentTimeMs() });
+  if (answers.met && otherSummary !== undefined) {
+    const ratingPreferences = inferRatingPreferences(answers, ownSummary, otherSummary);
+    saveCallerPreferences(context, transaction, mergePreferences(preferences, ratingPreferences));
+  }
+  return true;
+}
+
+/** Stores the caller's feedback, completes the date and updates their preference memory. The first submission stands. */
+export async function submitFeedback(context: ActionContext, input: ActionInput<"submitFeedback">): Promise<void> {
+  const answers = input.met ? input : { ...input, rating: null, again: null };
+
+  const isCreated = await context.firestore.runTransaction((transaction) =>
+    createFeedback(context, transaction, answers),
+  );
+  if (isCreated && answers.met && answers.notes !== "") {
+    await updateMemoryFromNotes(context, answers.notes);
+  }
+}
