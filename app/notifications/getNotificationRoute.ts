@@ -6,7 +6,7 @@ import type { Routes } from "../navigation/routes";
 type Route = { [Name in keyof Routes]: [Name, Routes[Name]] }[keyof Routes];
 
 /** Returns the screen that a notification opens for a user with `role`. */
-export function getNotificationRoute({ type, targetId }: PushMessage, role: Role): Route {
+export function getNotificationRoute({ type, targetId, userId }: PushMessage, role: Role): Route {
   switch (type) {
     case "matchDelivered":
       return ["MemberTabs", { screen: "Today" }];
@@ -42,6 +42,11 @@ export function getNotificationRoute({ type, targetId }: PushMessage, role: Role
       return ["VenueTabs", { screen: "Orders" }];
     case "reviewApproved":
     case "reviewRejected":
-      return role === "venue" ? ["VenueListing", undefined] : ["CoachTabs", undefined];
+      if (role === "venue") {
+        return ["VenueListing", undefined];
+      }
+      return targetId === userId
+        ? ["CoachTabs", { screen: "CoachProfile" }]
+        : ["CoachArticle", { articleId: targetId }];
   }
 }

@@ -10,6 +10,7 @@ import { DAY_MS } from "@/domain/time";
 import { updateCandidateIndex } from "@/functions/src/matches/updateCandidateIndex";
 
 import { buildProfile, buildUser, buildVenue } from "../builders/accounts";
+import { buildVenueSubmission } from "../builders/partners";
 import type { TestServer } from "../support/TestServer";
 
 /** Creates the Auth record and the user document, and returns the user id. */
@@ -56,5 +57,6 @@ export async function createVenue(server: TestServer, overrides: Partial<Venue> 
   const venue = buildVenue(randomUUID(), randomUUID(), { ...server.city, ...overrides });
   await createUser(server, { id: venue.ownerId, role: "venue", requestedRole: "venue", venueId: venue.id });
   await server.getCollection("venues").doc(venue.id).set(venue);
+  await server.getCollection("submissions").doc(venue.id).set(buildVenueSubmission(venue));
   return venue;
 }

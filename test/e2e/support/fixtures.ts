@@ -8,7 +8,7 @@ import { createDevDependencies } from "@/dev/server/createDevDependencies";
 import { initializeEmulatorApp } from "@/dev/server/initializeEmulatorApp";
 import { createServerContext } from "@/functions/src/core/context";
 import { BRISTOL } from "@/test/builders/accounts";
-import { createFakeClock } from "@/test/fakes/createFakeClock";
+import { createSeedServer } from "@/dev/seed/createSeedServer";
 import type { TestServer } from "@/test/support/TestServer";
 
 import { PHONE_VIEWPORT } from "./captureScreen";
@@ -30,7 +30,7 @@ export const test = baseTest.extend<Fixtures>({
     const context = createServerContext(app, createDevDependencies());
     // Tests share one database. Random coordinates keep each test's members and venues out of the others' range.
     const city = { ...BRISTOL, lat: randomInt(-55, 45) + 0.5, lng: randomInt(-179, 179) + 0.5 };
-    await provideFixture({ ...context, clock: createFakeClock(Date.now()), city });
+    await provideFixture(createSeedServer(context, city));
     await context.firestore.terminate();
     await deleteApp(app);
   },
