@@ -2,14 +2,18 @@ import type { Adapters, DeviceAdapters } from "@/services/adapters/Adapters";
 import type { Backend } from "@/services/backend/Backend";
 
 import { createFakeBilling } from "./fakes/createFakeBilling";
-import { createFakePush } from "./fakes/createFakePush";
+import { createFakePush, type FakePush } from "./fakes/createFakePush";
+
+export interface DevAdapters extends Adapters {
+  push: FakePush;
+}
 
 export interface DevSetup {
-  adapters: Adapters;
+  adapters: DevAdapters;
   isPanelEnabled: boolean;
 }
 
-export function createDevAdapters(backend: Backend, deviceAdapters: DeviceAdapters): Adapters {
+export function createDevAdapters(backend: Backend, deviceAdapters: DeviceAdapters): DevAdapters {
   return {
     ...deviceAdapters,
     backend,

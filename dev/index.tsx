@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 
 import { App } from "@/app/App";
 
+import { DevFrame } from "./panel/DevFrame";
+
 // Each platform loads only its own set-up, because the phone's native modules cannot be imported in a browser.
 const setupPromise =
   Platform.OS === "web"
@@ -11,8 +13,9 @@ const setupPromise =
     : import("./setUpPhone").then(({ setUpPhone }) => setUpPhone());
 
 function DevApp(): ReactElement {
-  const { adapters } = use(setupPromise);
-  return <App adapters={adapters} />;
+  const { adapters, isPanelEnabled } = use(setupPromise);
+  const app = <App adapters={adapters} />;
+  return isPanelEnabled ? <DevFrame adapters={adapters}>{app}</DevFrame> : app;
 }
 
 registerRootComponent(() => (

@@ -1,10 +1,18 @@
 import { initializeApp } from "firebase-admin/app";
+import { onCall } from "firebase-functions/https";
 
 import { createServerContext } from "@/functions/src/core/context";
 import { createFunctions } from "@/functions/src/createFunctions";
 
+import type { DevCommand } from "../panel/DevPanelState";
 import { createDevDependencies } from "../server/createDevDependencies";
+import { handleDevCommand } from "../server/handleDevCommand";
 
 const context = createServerContext(initializeApp(), createDevDependencies());
 
-module.exports = createFunctions(() => context);
+module.exports = {
+  ...createFunctions(() => context),
+  handleDevCommand: onCall<DevCommand>({ timeoutSeconds: 300 }, ({ auth, data }) =>
+    handleDevCommand(context, auth?.uid, data),
+  ),
+};

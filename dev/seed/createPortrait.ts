@@ -1,5 +1,3 @@
-import sharp from "sharp";
-
 import { getCyclicItem } from "./getCyclicItem";
 
 const BACKDROP_COLORS = ["#3F6B62", "#B9683F", "#4B2463", "#34507A", "#8E3B55", "#6B6A3A", "#2F5566"];
@@ -23,7 +21,7 @@ const HAIRSTYLES = [
 ] as const;
 
 /** Draws a 900 × 1080 JPEG portrait. The same `index` always gives the same picture. */
-export function createPortrait(index: number): Promise<Buffer> {
+export async function createPortrait(index: number): Promise<Buffer> {
   const skinColor = getCyclicItem(SKIN_COLORS, index);
   const hairColor = getCyclicItem(HAIR_COLORS, index + Math.floor(index / HAIRSTYLES.length));
   const [backHairPath, frontHairPath] = getCyclicItem(HAIRSTYLES, index);
@@ -42,5 +40,6 @@ export function createPortrait(index: number): Promise<Buffer> {
     <g fill="#EE7FA8" opacity=".3"><circle cx="38" cy="60" r="3.5"/><circle cx="62" cy="60" r="3.5"/></g>
     <path d="M44 64q6 5 12 0" fill="none" stroke="#2A0A1B" stroke-width="1.5" stroke-linecap="round"/>
   </svg>`;
+  const { default: sharp } = await import("sharp");
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
