@@ -1,7 +1,52 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/Screen";
+import { Button } from "@/components/Button";
+import { useUser } from "@/contexts/UserContext";
+import { getDatePhase } from "@/domain/datePhase";
+import { useNow } from "@/hooks/useNow";
+import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
-export function CheckInScreen(): ReactElement {
-  return <Screen title="CheckIn" />;
+import { QueryScreen } from "../dates/QueryScreen";
+import type { ScreenProps } from "../navigation/routes";
+import { CheckInFrame } from "./CheckInFrame";
+import { CheckInStatus } from "./CheckInStatus";
+import { CodeEntry } from "./CodeEntry";
+
+export function CheckInScreen({ navigation, route }: ScreenProps<"CheckIn">): ReactElement {
+  const { dateId } = route.params;
+  const { id: userId } = useUser();
+  const nowMs = useNow();
+  const dateQuery = useRequiredDocument("dates", dateId);
+
+  return (
+    <QueryScreen title="Check-in" query={dateQuery}>
+      {(plannedDate) => {
+        const phase = getDatePhase(plannedDate, userId, nowMs);
+        if (phase === "checkInOpen") {
+          return <CodeEntry plannedDate={plannedDate} />;
+        }
+        const footer = (
+          <>
+            {phase === "checkedIn" && (
+              <Button
+                label="See the menu"
+                icon="restaurant-outline"
+                onPress={() => navigation.replace("TableMenu", { dateId })}
+              />
+            )}
+            <Button
+              label="Back to your date"
+              variant="secondary"
+              onPress={() => navigation.popTo("DateDetail", { dateId })}
+            />
+          </>
+        );
+        return (
+          <CheckInFrame plannedDate={plannedDate} footer={footer}>
+            <CheckInStatus phase={phase} plannedDate={plannedDate} nowMs={nowMs} />
+          </CheckInFrame>
+        );
+      }}
+    </QueryScreen>
+  );
 }

@@ -1,7 +1,22 @@
 import type { ReactElement } from "react";
 
+import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { useOwnVenue } from "@/hooks/useOwnVenue";
+
+import { BookingList } from "./BookingList";
+import { VenueTabHeader } from "./VenueTabHeader";
 
 export function BookingsScreen(): ReactElement {
-  return <Screen title="Bookings" />;
+  const venueQuery = useOwnVenue();
+
+  return (
+    <Screen
+      header={<VenueTabHeader title="Bookings" />}
+      isScrollable={venueQuery.status !== "ready"}
+      offlineMessage="You’re offline. Reconnect to answer bookings."
+    >
+      <QueryView query={venueQuery}>{(venue) => <BookingList venue={venue} />}</QueryView>
+    </Screen>
+  );
 }

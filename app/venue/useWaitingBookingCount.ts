@@ -1,3 +1,7 @@
+import { getQueryData } from "@/hooks/getQueryData";
+
+import { useWaitingBookings } from "./useWaitingBookings";
+
 export function useWaitingBookingCount(): number {
-  return 0;
+  return getQueryData(useWaitingBookings())?.length ?? 0;
 }

@@ -1,7 +1,7 @@
 import { ActionError } from "../../../domain/ActionError";
 import type { ActionInput } from "../../../domain/actions";
-import { MAX_TABLE_COUNT } from "../../../domain/slotSchedule";
 import type { VenueTable } from "../../../domain/models/venue";
+import { MAX_TABLE_COUNT } from "../../../domain/slotSchedule";
 import type { ActionContext } from "../core/context";
 import { listData, requireData } from "../core/documents";
 import { getCallerVenueId } from "../core/getCallerVenueId";

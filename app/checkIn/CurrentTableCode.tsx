@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { LoadingRegion } from "@/components/LoadingRegion";
+import { QueryView } from "@/components/QueryView";
+import { Skeleton } from "@/components/Skeleton";
+
+import { TableCodeCard } from "./TableCodeCard";
+import { useTableCode } from "./useTableCode";
+
+const SKELETON_HEIGHT = 410;
+
+export function CurrentTableCode(): ReactElement {
+  const query = useTableCode();
+  const skeleton = (
+    <LoadingRegion>
+      <Skeleton height={SKELETON_HEIGHT} radius="card" />
+    </LoadingRegion>
+  );
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {({ code, remainingMs }) => (
+        <>
+          <TableCodeCard code={code} remainingMs={remainingMs} />
+          <AppText variant="caption" color="textMuted" align="center">
+            Show this to each guest as they arrive. It works for every table.
+          </AppText>
+        </>
+      )}
+    </QueryView>
+  );
+}

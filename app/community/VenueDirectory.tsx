@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ShopfrontIllustration } from "@/components/illustrations/ShopfrontIllustration";
+import { QueryList } from "@/components/QueryList";
+import type { VenueFilter } from "@/services/queries/venueDirectoryQueries";
+
+import { useNearbyVenues } from "./useNearbyVenues";
+import { VenueDirectoryCard } from "./VenueDirectoryCard";
+import { VenueFilterBar } from "./VenueFilterBar";
+
+const EMPTY_FILTER: VenueFilter = { type: null, priceBand: null };
+
+/** Fills a `Screen` that does not scroll. */
+export function VenueDirectory(): ReactElement {
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const venues = useNearbyVenues(filter);
+  const isFiltered = filter.type !== null || filter.priceBand !== null;
+
+  return (
+    <>
+      <VenueFilterBar filter={filter} onChange={setFilter} />
+      <QueryList
+        query={venues}
+        renderItem={(venue) => <VenueDirectoryCard venue={venue} />}
+        getItemKey={({ id }) => id}
+        emptyState={
+          <EmptyState
+            illustration={<ShopfrontIllustration />}
+            title={isFiltered ? "Nowhere like that nearby" : "No venues near you yet"}
+            message="Places around your city appear here once we’ve reviewed them."
+          >
+            {isFiltered && (
+              <Button label="Show all venues" variant="secondary" onPress={() => setFilter(EMPTY_FILTER)} />
+            )}
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { Row } from "@/components/Row";
+import { Sheet } from "@/components/Sheet";
+import { formatCount } from "@/domain/formatCount";
+import { countRangeDays, type DateRange, MAX_RANGE_DAY_COUNT, type SlotSchedule } from "@/domain/slotSchedule";
+import { addDays, type CalendarDate } from "@/domain/time";
+
+import { RangeCalendar } from "./RangeCalendar";
+import { formatDateRange } from "./venueCalendar";
+
+const PRESET_DAY_COUNTS = [7, 30, MAX_RANGE_DAY_COUNT];
+
+interface DateRangeFieldProps {
+  control: Control<SlotSchedule>;
+  today: CalendarDate;
+}
+
+export function DateRangeField({ control, today }: DateRangeFieldProps): ReactElement {
+  const { field: fromField } = useController({ control, name: "fromDate" });
+  const { field: toField } = useController({ control, name: "toDate" });
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const range = { fromDate: fromField.value, toDate: toField.value };
+  const dayCountLabel = formatCount(countRangeDays(range), "day");
+  const closeCalendar = (): void => setIsCalendarOpen(false);
+
+  function setRange({ fromDate, toDate }: DateRange): void {
+    fromField.onChange(fromDate);
+    toField.onChange(toDate);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="calendar-outline"
+          title={formatDateRange(range)}
+          subtitle={`${dayCountLabel} · Change dates`}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      </ListGroup>
+      <Sheet
+        isOpen={isCalendarOpen}
+        onClose={closeCalendar}
+        title={formatDateRange(range)}
+        message="Tap the first day, then the last."
+      >
+        <Row isWrapping>
+          {PRESET_DAY_COUNTS.map((dayCount) => (
+            <Chip
+              key={dayCount}
+              role="radio"
+              label={formatCount(dayCount, "day")}
+              isSelected={dayCount === countRangeDays(range)}
+              onPress={() => toField.onChange(addDays(range.fromDate, dayCount - 1))}
+            />
+          ))}
+        </Row>
+        <RangeCalendar range={range} today={today} onChange={setRange} />
+        <Button label="Use these dates" detail={dayCountLabel} onPress={closeCalendar} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { Row } from "@/components/Row";
+import { WeekPicker } from "@/components/WeekPicker";
+import type { Venue } from "@/domain/models/venue";
+import { addDays } from "@/domain/time";
+
+import { DaySlots } from "./DaySlots";
+import { useToday } from "./useToday";
+import { CALENDAR_DAY_COUNT } from "./venueCalendar";
+
+interface SlotCalendarProps {
+  venue: Venue;
+}
+
+export function SlotCalendar({ venue }: SlotCalendarProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday(venue.timeZone);
+  const [chosenDate, setChosenDate] = useState(today);
+  // The tab can stay open past midnight.
+  const selectedDate = chosenDate < today ? today : chosenDate;
+
+  return (
+    <>
+      <Row isWrapping>
+        <Chip label="Tables" icon="grid-outline" onPress={() => navigation.navigate("Tables")} />
+        <Chip label="Close dates" icon="moon-outline" onPress={() => navigation.navigate("CloseDates")} />
+      </Row>
+      <Card>
+        <WeekPicker
+          selectedDate={selectedDate}
+          minDate={today}
+          maxDate={addDays(today, CALENDAR_DAY_COUNT)}
+          onSelectDate={setChosenDate}
+        />
+      </Card>
+      <DaySlots venue={venue} date={selectedDate} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from "@/domain/time";
+
+import { createConfirmedDate } from "../factories/dates";
+import { createMenuItem } from "../factories/orders";
+import { createMemberWithPhoto, openDatesItem } from "./support/booking";
+import { captureScreen } from "./support/captureScreen";
+import { test } from "./support/fixtures";
+import { expectText, setOnline, tapButton } from "./support/interactions";
+import { checkInWithCode, readTableCode } from "./support/venue";
+
+test("one member types the venue's code and the other scans it", async ({ server, openApp }) => {
+  const senderId = await createMemberWithPhoto(server, 0);
+  const recipientId = await createMemberWithPhoto(server, 1, { firstName: "Theo", gender: "man" });
+  const { venue } = await createConfirmedDate(server, { senderId, recipientId, startAt: Date.now() });
+  await createMenuItem(server, venue);
+  const venuePage = await openApp(venue.ownerId);
+  const code = await readTableCode(venuePage);
+
+  const senderPage = await openApp(senderId);
+  await tapButton(senderPage, /Check in at Marlowe’s/);
+  await captureScreen(senderPage, "check-in-scan");
+  await setOnline(senderPage, false);
+  await captureScreen(senderPage, "check-in-offline");
+  await setOnline(senderPage, true);
+  await tapButton(senderPage, "Type the code instead");
+  await senderPage.getByRole("textbox", { name: "Table code" }).fill("ABCD-0000");
+  await tapButton(senderPage, "Check in");
+  await expectText(senderPage, "That isn’t the current code.");
+  await captureScreen(senderPage, "check-in-wrong-code");
+  await tapButton(senderPage, "Scan it instead");
+  await checkInWithCode(senderPage, code.toLowerCase());
+  await captureScreen(senderPage, "check-in-waiting");
+  await expectText(venuePage, "1 of 2 here");
+
+  const recipientPage = await openApp(recipientId);
+  await tapButton(recipientPage, /Check in at Marlowe’s/);
+  await recipientPage.getByLabel("Simulated QR code").fill(code);
+  await recipientPage.getByLabel("Simulated QR code").press("Enter");
+  await expectText(senderPage, "You’re both here");
+  await captureScreen(senderPage, "check-in-both");
+  await expectText(venuePage, "Checked in");
+
+  await tapButton(senderPage, "See the menu");
+  await expectText(senderPage, "House red");
+});
+
+test("the check-in screen follows the clock from not open to closed", async ({ server, openApp }) => {
+  const { senderId, startAt } = await createConfirmedDate(server, { startAt: Date.now() + 2 * HOUR_MS });
+  const page = await openApp(senderId);
+  await openDatesItem(page, "Upcoming", "Theo");
+  await tapButton(page, "Check in");
+  await expectText(page, /^Check-in opens at/);
+  await captureScreen(page, "check-in-not-open");
+
+  await page.clock.setFixedTime(startAt + 31 * MINUTE_MS);
+  await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  await expectText(page, "Check-in has closed");
+  await captureScreen(page, "check-in-closed");
+});

@@ -1,0 +1,41 @@
+import { expect } from "@playwright/test";
+
+import type { Venue } from "@/domain/models/venue";
+
+import { createVenue } from "../factories/accounts";
+import { createMenuItem } from "../factories/orders";
+import { createMemberWithPhoto } from "./support/booking";
+import { captureScreen } from "./support/captureScreen";
+import { test } from "./support/fixtures";
+import { expectText, openTab, tapButton } from "./support/interactions";
+
+const OTHER_VENUES: Partial<Venue>[] = [
+  { name: "Fern & Flour", type: "cafe", cuisine: "plantBased", priceBand: 1, address: "4 Cotham Hill" },
+  { name: "Osteria Lume", type: "restaurant", cuisine: "italian", priceBand: 3, address: "27 King Street" },
+  { name: "The Blue Heron", type: "pub", cuisine: "british", priceBand: 2, address: "9 Welsh Back" },
+  { name: "Cellar Nine", reviewStatus: "pending", isListed: false },
+];
+
+test("a member filters the venue directory and reads a venue's menu", async ({ server, openApp }) => {
+  const venue = await createVenue(server);
+  await createMenuItem(server, venue);
+  await Promise.all(OTHER_VENUES.map((overrides) => createVenue(server, overrides)));
+  const page = await openApp(await createMemberWithPhoto(server, 0));
+
+  await openTab(page, "Community");
+  await openTab(page, "Venues");
+  await expectText(page, "Osteria Lume");
+  await expect(page.getByText("Cellar Nine")).toHaveCount(0);
+  await captureScreen(page, "venue-directory");
+
+  await tapButton(page, "Price: Any price");
+  await captureScreen(page, "venue-directory-price");
+  await page.getByRole("radio", { name: "Special occasion" }).click();
+  await expectText(page, "Nowhere like that nearby");
+  await captureScreen(page, "venue-directory-empty");
+  await tapButton(page, "Show all venues");
+
+  await tapButton(page, /Marlowe’s/);
+  await expectText(page, "House red");
+  await captureScreen(page, "venue-detail");
+});
