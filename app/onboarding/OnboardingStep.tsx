@@ -1,4 +1,5 @@
-import type { StackScreenProps } from "@react-navigation/stack";
+import { useNavigation } from "@react-navigation/native";
+import type { StackNavigationProp } from "@react-navigation/stack";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -8,15 +9,21 @@ import { PROFILE_QUESTIONS, QUESTION_NAMES, type QuestionName } from "@/app/prof
 import { QuestionScreen } from "@/app/profile/questions/QuestionScreen";
 import { Button } from "@/components/Button";
 
+import type { OnboardingDraft } from "./onboardingDraft";
 import { OnboardingHeader } from "./OnboardingHeader";
-import type { OnboardingParamList } from "./onboardingSteps";
+import type { OnboardingParamList, StepName } from "./onboardingSteps";
 import { PhotosStep } from "./PhotosStep";
 import { useSaveDraft } from "./useSaveDraft";
 
-export function OnboardingStep({ navigation, route }: StackScreenProps<OnboardingParamList>): ReactElement {
-  const stepName = route.name;
+interface OnboardingStepProps {
+  stepName: StepName;
+  draft: OnboardingDraft;
+}
+
+export function OnboardingStep({ stepName, draft }: OnboardingStepProps): ReactElement {
+  const navigation = useNavigation<StackNavigationProp<OnboardingParamList>>();
   const { trigger } = useFormContext<ProfileFormValues>();
-  useSaveDraft(stepName);
+  useSaveDraft(draft, stepName);
 
   async function submitAnswer(questionName: QuestionName): Promise<void> {
     if (await trigger(PROFILE_QUESTIONS[questionName].fieldNames)) {
@@ -26,7 +33,7 @@ export function OnboardingStep({ navigation, route }: StackScreenProps<Onboardin
   }
 
   if (stepName === "photos") {
-    return <PhotosStep />;
+    return <PhotosStep onCompleted={draft.removeDraft} />;
   }
   return (
     <QuestionScreen

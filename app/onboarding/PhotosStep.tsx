@@ -7,25 +7,24 @@ import type { ProfileFormValues } from "@/app/profile/questions/profileForm";
 import { QuestionHeading } from "@/app/profile/questions/QuestionHeading";
 import { FooterAction } from "@/components/FooterAction";
 import { Screen } from "@/components/Screen";
-import { useAdapters } from "@/contexts/AdaptersContext";
-import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { playSuccessHaptic } from "@/services/haptics";
 
-import { DRAFT_STORAGE_KEY } from "./onboardingDraft";
 import { OnboardingHeader } from "./OnboardingHeader";
 
+interface PhotosStepProps {
+  onCompleted: () => void;
+}
+
 /** The last step, which submits the answers of all the others. */
-export function PhotosStep(): ReactElement {
-  const { crashReporter } = useAdapters();
-  const { storage } = useSession();
+export function PhotosStep({ onCompleted }: PhotosStepProps): ReactElement {
   const { getValues } = useFormContext<ProfileFormValues>();
   const photoEditor = usePhotoEditor();
   const completeOnboarding = useAction("completeOnboarding");
 
   function handleCompleted(): void {
     playSuccessHaptic();
-    storage.removeValue(DRAFT_STORAGE_KEY).catch(crashReporter.reportError);
+    onCompleted();
   }
 
   return (

@@ -7,7 +7,7 @@ import { GENDERS } from "@/domain/options";
 
 import { OptionCard } from "./OptionCard";
 import type { ProfileFormValues } from "./profileForm";
-import { toggleItem } from "./toggleItem";
+import { toggleItem } from "@/domain/toggleItem";
 
 export function SeekingField(): ReactElement {
   const { field } = useController<ProfileFormValues, "seeking">({ name: "seeking" });

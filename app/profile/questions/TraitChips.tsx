@@ -5,7 +5,7 @@ import { Row } from "@/components/Row";
 import { TRAIT_LABELS } from "@/domain/optionLabels";
 import type { Trait } from "@/domain/options";
 
-import { toggleItem } from "./toggleItem";
+import { toggleItem } from "@/domain/toggleItem";
 
 interface TraitChipsProps {
   traits: readonly Trait[];

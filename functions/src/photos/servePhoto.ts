@@ -1,4 +1,5 @@
-import type { HttpsFunction, Request } from "firebase-functions/https";
+import type { IncomingMessage, ServerResponse } from "node:http";
+
 import { object, string } from "yup";
 
 import { ActionError, type ErrorReason } from "../../../domain/ActionError";
@@ -23,7 +24,12 @@ const STATUS_CODES: Partial<Record<ErrorReason, number>> = {
 
 const locatorSchema = object({ kind: string().required().oneOf(PHOTO_KINDS), parentId: idSchema, photoId: idSchema });
 
-async function authenticateViewer(context: ServerContext, request: Request): Promise<Viewer> {
+function parseLocator(request: IncomingMessage): PhotoLocator {
+  const queryString = request.url?.split("?")[1];
+  return parseInput(locatorSchema, Object.fromEntries(new URLSearchParams(queryString)));
+}
+
+async function authenticateViewer(context: ServerContext, request: IncomingMessage): Promise<Viewer> {
   const idToken = request.headers.authorization?.match(/^Bearer (.+)$/)?.[1];
   if (idToken === undefined) {
     throw new ActionError("unauthenticated", "The Authorization header has no Bearer token");
@@ -54,23 +60,20 @@ async function readPhoto(context: ServerContext, viewer: Viewer, locator: PhotoL
 /** Handles `getPhoto?kind&parentId&photoId`. Every request is authorized anew, since access can end at any time. */
 export async function servePhoto(
   context: ServerContext,
-  request: Request,
-  response: Parameters<HttpsFunction>[1],
+  request: IncomingMessage,
+  response: ServerResponse,
 ): Promise<void> {
-  response.set({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
   try {
     const viewer = await authenticateViewer(context, request);
-    const locator = parseInput(locatorSchema, request.query);
+    const locator = parseLocator(request);
     const content = await readPhoto(context, viewer, locator);
-    if (locator.kind === "venueCover") {
-      response.set("Cache-Control", COVER_CACHE_CONTROL);
-    }
-    response.type("jpeg").send(content);
+    const cacheControl = locator.kind === "venueCover" ? COVER_CACHE_CONTROL : "no-store";
+    response.writeHead(200, { "Content-Type": "image/jpeg", "Cache-Control": cacheControl }).end(content);
   } catch (error) {
     const statusCode = error instanceof ActionError ? STATUS_CODES[error.reason] : undefined;
     if (statusCode === undefined) {
       logError("getPhoto", error);
     }
-    response.sendStatus(statusCode ?? 500);
+    response.writeHead(statusCode ?? 500, { "Cache-Control": "no-store" }).end();
   }
 }

@@ -1,3 +1,0 @@
-export function toggleItem<Item>(items: Item[], toggledItem: Item): Item[] {
-  return items.includes(toggledItem) ? items.filter((item) => item !== toggledItem) : [...items, toggledItem];
-}
