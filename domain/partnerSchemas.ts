@@ -7,8 +7,6 @@ import { CUISINES, VENUE_TYPES } from "./options";
 
 export const PRICE_BANDS = [1, 2, 3, 4];
 
-export const MAX_COACH_TOPIC_COUNT = 3;
-
 /** The maximum length of each text field. */
 export const MAX_LENGTHS = {
   name: 50,
@@ -45,7 +43,7 @@ export const venueInputSchema = object({
       "Enter the number with its country code, like +44.",
       (phone: unknown) => typeof phone === "string" && normalizeContact(phone)?.kind === "phone",
     ),
-  cityId: number().required("Choose a city from the list.").integer(),
+  cityId: number().required().integer(),
   lat: number().required().min(-90).max(90),
   lng: number().required().min(-180).max(180),
 });
@@ -58,7 +56,7 @@ export const coachDetailsSchema = object({
   topics: array(string().required().oneOf(ARTICLE_TOPICS))
     .required()
     .min(1, "Choose at least one.")
-    .max(MAX_COACH_TOPIC_COUNT)
+    .max(ARTICLE_TOPICS.length)
     .test("unique", (topics: string[] | undefined) => new Set(topics).size === topics?.length),
   bio: createTextSchema(MAX_LENGTHS.bio, "Tell members a little about your work."),
   credentials: createTextSchema(MAX_LENGTHS.credentials, "List your training or experience."),

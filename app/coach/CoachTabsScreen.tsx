@@ -1,7 +1,28 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/Screen";
+import type { TabDefinition } from "@/components/TabBarItem";
+
+import { TabNavigator } from "../navigation/TabNavigator";
+import { CoachArticlesScreen } from "./CoachArticlesScreen";
+import { CoachProfileScreen } from "./CoachProfileScreen";
+
+const TABS: TabDefinition[] = [
+  {
+    routeName: "CoachArticles",
+    component: CoachArticlesScreen,
+    label: "Articles",
+    icon: "book-outline",
+    selectedIcon: "book",
+  },
+  {
+    routeName: "CoachProfile",
+    component: CoachProfileScreen,
+    label: "Profile",
+    icon: "person-outline",
+    selectedIcon: "person",
+  },
+];
 
 export function CoachTabsScreen(): ReactElement {
-  return <Screen title="CoachTabs" />;
+  return <TabNavigator tabs={TABS} />;
 }

@@ -1,3 +1,5 @@
 export interface CommunityRoutes {
+  Article: { articleId: string };
+  CoachDetail: { coachId: string };
   VenueDetail: { venueId: string };
 }

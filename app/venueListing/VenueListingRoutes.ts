@@ -1,4 +1,5 @@
 export interface VenueListingRoutes {
-  VenueListing: undefined;
   VenueApplication: undefined;
+  VenueListing: undefined;
+  EditVenueListing: undefined;
 }

@@ -1,6 +1,9 @@
-import type { ArticleContent, CoachDetails } from "@/domain/models/coach";
+import type { Article, ArticleContent, Coach, CoachDetails } from "@/domain/models/coach";
+import type { SubmissionKind, SubmissionOf, VenueSubmission } from "@/domain/models/review";
+import type { ListingState, Venue } from "@/domain/models/venue";
 import type { VenueInput } from "@/domain/partnerSchemas";
 
+import { START_TIME_MS } from "../support/startTime";
 import { BRISTOL } from "./accounts";
 
 export const VENUE_INPUT: VenueInput = {
@@ -17,7 +20,7 @@ export const VENUE_INPUT: VenueInput = {
 };
 
 export const COACH_DETAILS: CoachDetails = {
-  name: "Nadia Okafor",
+  name: "Nadia Rahman",
   headline: "Dating coach for people who dread small talk",
   topics: ["firstDates", "conversation"],
   bio: "I spent ten years as a couples counsellor, and kept wishing I had met people sooner. Now I help with the first evening.",
@@ -35,3 +38,42 @@ export const ARTICLE_CONTENT: ArticleContent = {
     "If nerves are the trouble, try [a slow breathing exercise](https://example.com/breathing) on your way there.",
   ].join("\n\n"),
 };
+
+/** A first revision that has been pending since `START_TIME_MS`. */
+export function buildSubmission<Kind extends SubmissionKind, Content>(
+  fields: Pick<SubmissionOf<Kind, Content>, "id" | "kind" | "ownerId" | "content"> &
+    Partial<SubmissionOf<Kind, Content>>,
+): SubmissionOf<Kind, Content> {
+  return {
+    revisionId: "first",
+    approvedContent: null,
+    reviewStatus: "pending",
+    rejectReason: null,
+    submittedAt: START_TIME_MS,
+    ...fields,
+  };
+}
+
+/** The submission that agrees with the content and the review status of `venue`. */
+export function buildVenueSubmission(venue: Venue): VenueSubmission {
+  const { id, ownerId, reviewStatus, rejectReason } = venue;
+  const { name, type, cuisine, priceBand, description, address, phone, currency, coverPhotoId } = venue;
+  const { cityId, city, countryCode, timeZone, lat, lng } = venue;
+  const content = {
+    ...{ name, type, cuisine, priceBand, description, address, phone, currency, coverPhotoId },
+    ...{ cityId, city, countryCode, timeZone, lat, lng },
+  };
+  const approvedContent = reviewStatus === "approved" ? content : null;
+  return buildSubmission({ id, kind: "venue", ownerId, content, approvedContent, reviewStatus, rejectReason });
+}
+
+const LISTED_STATE: ListingState = { reviewStatus: "approved", rejectReason: null, isListed: true };
+
+export function buildCoach(id: string, overrides: Partial<Coach> = {}): Coach {
+  return { ...COACH_DETAILS, ...LISTED_STATE, id, ...overrides };
+}
+
+export function buildArticle(id: string, coachId: string, overrides: Partial<Article> = {}): Article {
+  const authorship = { coachId, coachName: COACH_DETAILS.name, publishedAt: START_TIME_MS };
+  return { ...ARTICLE_CONTENT, ...LISTED_STATE, ...authorship, id, ...overrides };
+}

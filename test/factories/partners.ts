@@ -98,3 +98,9 @@ export async function createApprovedArticle(
   await approveSubmission(server, articleId, reviewerId);
   return articleId;
 }
+
+/** Suspends `userId` without a report. */
+export async function suspendUser(server: TestServer, userId: string): Promise<void> {
+  const input = { userId, reportId: null, reason: "Scam or spam." };
+  await runAction(server, await createReviewer(server), "suspendUser", input);
+}

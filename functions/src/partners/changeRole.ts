@@ -1,14 +1,11 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import type { Role, User } from "../../../domain/models/user";
-import type { ServerContext } from "../core/context";
+import type { DatabaseContext } from "../core/context";
 import { requireData } from "../core/documents";
 
-/** What a change of role needs. The operator's script has no adapters. */
-export type RoleContext = Pick<ServerContext, "auth" | "firestore" | "getCollection">;
-
 /** Sets the role claim to the role in the user document, and repeats if a parallel call changed that role meanwhile. */
-export async function syncRoleClaim(context: RoleContext, userId: string): Promise<void> {
+export async function syncRoleClaim(context: DatabaseContext, userId: string): Promise<void> {
   const userRef = context.getCollection("users").doc(userId);
   let claimedRole: Role | null = null;
   let { role } = requireData(await userRef.get());
@@ -32,7 +29,7 @@ interface RoleChange {
  * Sets the claim before the user document, because the app refreshes its token as soon as it sees the new role.
  * Rules and router need both to agree, so a claim that a crash leaves behind grants nothing.
  */
-export async function changeRole(context: RoleContext, user: User, change: RoleChange): Promise<void> {
+export async function changeRole(context: DatabaseContext, user: User, change: RoleChange): Promise<void> {
   const userRef = context.getCollection("users").doc(user.id);
 
   try {

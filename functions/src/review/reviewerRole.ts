@@ -1,10 +1,11 @@
 import { normalizeContact } from "../../../domain/contact";
 import type { User } from "../../../domain/models/user";
 import type { EpochMs } from "../../../domain/time";
+import type { DatabaseContext } from "../core/context";
 import { listData } from "../core/documents";
-import { changeRole, type RoleContext } from "../partners/changeRole";
+import { changeRole } from "../partners/changeRole";
 
-async function getUserByContact(context: RoleContext, contactInput: string): Promise<User> {
+async function getUserByContact(context: DatabaseContext, contactInput: string): Promise<User> {
   const contact = normalizeContact(contactInput);
   if (contact === null) {
     throw new Error(`contact=${contactInput} is neither an email address nor an E.164 phone number`);
@@ -33,7 +34,7 @@ function assertIsReviewer({ role }: User): void {
 }
 
 /** For the operator's script only: no action may call this. */
-export async function grantReviewerRole(context: RoleContext, contact: string, nowMs: EpochMs): Promise<void> {
+export async function grantReviewerRole(context: DatabaseContext, contact: string, nowMs: EpochMs): Promise<void> {
   await changeRole(context, await getUserByContact(context, contact), {
     userFields: { role: "reviewer", onboardedAt: nowMs },
     assertAllowed: assertCanBecomeReviewer,
@@ -41,7 +42,7 @@ export async function grantReviewerRole(context: RoleContext, contact: string, n
 }
 
 /** Returns the account to onboarding. Rules and router read the user document, so a signed-in session loses access at once. */
-export async function revokeReviewerRole(context: RoleContext, contact: string): Promise<void> {
+export async function revokeReviewerRole(context: DatabaseContext, contact: string): Promise<void> {
   await changeRole(context, await getUserByContact(context, contact), {
     userFields: { role: "member", onboardedAt: null },
     assertAllowed: assertIsReviewer,

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { MediaCard } from "@/components/MediaCard";
+import type { Coach } from "@/domain/models/coach";
+
+import { CoachMonogram } from "./CoachMonogram";
+
+interface CoachCardProps {
+  coach: Coach;
+}
+
+export function CoachCard({ coach }: CoachCardProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <MediaCard
+      media={<CoachMonogram name={coach.name} />}
+      title={coach.name}
+      caption={coach.headline}
+      onPress={() => navigation.navigate("CoachDetail", { coachId: coach.id })}
+    />
+  );
+}

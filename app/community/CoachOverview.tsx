@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Column } from "@/components/Column";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { Row } from "@/components/Row";
+import { colors } from "@/constants/colors";
+import { radii, spacing } from "@/constants/layout";
+import type { CoachDetails } from "@/domain/models/coach";
+
+import { ArticleCover } from "./ArticleCover";
+import { TOPIC_LABELS } from "./articleLabels";
+import { CoachMonogram } from "./CoachMonogram";
+
+interface CoachOverviewProps {
+  details: CoachDetails;
+}
+
+/** A coach's profile, the same for members, its owner and its reviewer. */
+export function CoachOverview({ details }: CoachOverviewProps): ReactElement {
+  return (
+    <Column gap="lg">
+      <Column gap="sm" style={styles.header}>
+        <ArticleCover topic={details.topics[0] ?? "firstDates"} variant="backdrop" />
+        <View style={styles.monogram}>
+          <CoachMonogram name={details.name} isLarge />
+        </View>
+        <AppText variant="title" align="center" role="heading" style={styles.fullWidth}>
+          {details.name}
+        </AppText>
+        <AppText variant="companion" color="textMuted" align="center" style={styles.fullWidth}>
+          {details.headline}
+        </AppText>
+      </Column>
+      <Row isWrapping style={styles.topics}>
+        {details.topics.map((topic) => (
+          <Badge key={topic} label={TOPIC_LABELS[topic]} tone="accent" />
+        ))}
+      </Row>
+      <AppText>{details.bio}</AppText>
+      <ListGroup>
+        <ListRow icon="ribbon-outline" title="Training and experience" subtitle={details.credentials} />
+      </ListGroup>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center" },
+  monogram: {
+    marginTop: -spacing.xxxl,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
+  fullWidth: { alignSelf: "stretch" },
+  topics: { justifyContent: "center" },
+});

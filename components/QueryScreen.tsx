@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import type { QueryState } from "@/hooks/useCachedSource";
+
+import { PageSkeleton } from "./PageSkeleton";
+import { QueryView } from "./QueryView";
+import { Screen } from "./Screen";
+
+interface QueryScreenProps<Data> {
+  title: string;
+  query: QueryState<Data>;
+  /** Renders a `Screen` of its own. */
+  children: (data: Data) => ReactElement;
+}
+
+/** For a screen whose footer or state depends on its data: shows the loading and error states under `title`. */
+export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactElement {
+  if (query.status === "ready") {
+    return children(query.data);
+  }
+  return (
+    <Screen title={title}>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
