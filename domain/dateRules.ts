@@ -44,9 +44,9 @@ export function isHoldExpired({ status, holdExpiresAt, cancellation }: PlannedDa
   return (status === "held" && holdExpiresAt <= nowMs) || cancellation?.reason === "holdExpired";
 }
 
-/** True for a held or confirmed date before its no-show time. Only such a date can be cancelled or released. */
+/** True for a held date, and a confirmed one before its no-show time. Only these can be cancelled or released. */
 export function isDateUpcoming(plannedDate: PlannedDate, nowMs: EpochMs): boolean {
-  return (plannedDate.status === "held" || plannedDate.status === "confirmed") && nowMs < getNoShowTime(plannedDate);
+  return plannedDate.status === "held" || (plannedDate.status === "confirmed" && nowMs < getNoShowTime(plannedDate));
 }
 
 /** Whether a date at `startAt` would overlap any of `plannedDates`. An expired hold does not count. */

@@ -11,7 +11,7 @@ export const MAX_WINDOW_LEAD_TIME_MS = 14 * DAY_MS;
 const REQUEST_TIMEOUT_MS = 48 * HOUR_MS;
 const MIN_SLOT_LEAD_TIME_MS = 3 * HOUR_MS;
 
-export type WindowErrorReason = "windowDurationInvalid" | "windowTooSoon" | "windowTooFar";
+type WindowErrorReason = "windowDurationInvalid" | "windowTooSoon" | "windowTooFar";
 export type WindowListErrorReason = WindowErrorReason | "windowCountInvalid" | "windowDuplicated";
 
 export function isSameWindow(left: TimeWindow, right: TimeWindow): boolean {

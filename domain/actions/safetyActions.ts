@@ -4,7 +4,7 @@ import { REPORT_REASONS } from "../options";
 import { HOUR_MS } from "../time";
 import { type ActionDefinitions, idSchema, type RateLimit } from "./actionDefinition";
 
-export const MAX_REPORT_DETAILS_LENGTH = 1000;
+const MAX_REPORT_DETAILS_LENGTH = 1000;
 
 const REPORT_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
 

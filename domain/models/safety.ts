@@ -22,7 +22,7 @@ export interface ReportedMessage {
 }
 
 /** A copy of the reported content at the time of the report. */
-export interface ReportEvidence {
+interface ReportEvidence {
   profile: Omit<ProfileSummary, "userId" | "photos"> | null;
   /** Each photo is copied to `reports/{reportId}/{photoId}.jpg`. */
   photoIds: string[];

@@ -20,7 +20,7 @@ const NOTIFICATION_TYPE_BY_RELEASE_REASON: Record<ReleaseReason, NotificationTyp
 function cancelDateAndFreeSlot(
   context: ServerContext,
   transaction: Transaction,
-  { plannedDate, hasSlot }: Booking,
+  plannedDate: PlannedDate,
   cause: Omit<Cancellation, "cancelledAt">,
 ): void {
   transaction.update(context.getCollection("dates").doc(plannedDate.id), {
@@ -29,9 +29,7 @@ function cancelDateAndFreeSlot(
     reminderAt: null,
     deadlineAt: null,
   });
-  if (hasSlot) {
-    transaction.update(context.getCollection("slots").doc(plannedDate.slotId), { state: "open", dateId: null });
-  }
+  transaction.update(context.getCollection("slots").doc(plannedDate.slotId), { state: "open", dateId: null });
 }
 
 /** Takes the table away and keeps the request accepted, so that both members return to the picker with no penalty. */
@@ -44,7 +42,7 @@ export function writeRelease(
   const { plannedDate, request, venueOwnerId } = booking;
   const type = NOTIFICATION_TYPE_BY_RELEASE_REASON[reason];
 
-  cancelDateAndFreeSlot(context, transaction, booking, { reason, cancelledBy: null });
+  cancelDateAndFreeSlot(context, transaction, plannedDate, { reason, cancelledBy: null });
   transaction.update(context.getCollection("dateRequests").doc(request.id), {
     dateId: null,
     releaseReason: reason,
@@ -66,7 +64,7 @@ export function writeDateCancellation(
   const { plannedDate, venueOwnerId } = booking;
   const otherUserId = getOtherUserId(plannedDate, cancelledBy);
 
-  cancelDateAndFreeSlot(context, transaction, booking, { reason: "memberCancelled", cancelledBy });
+  cancelDateAndFreeSlot(context, transaction, plannedDate, { reason: "memberCancelled", cancelledBy });
   endRequest(context, transaction, booking, { status: "cancelled" });
   createNotifications(context, transaction, [otherUserId], { type: "dateCancelled", targetId: plannedDate.id });
   createNotifications(context, transaction, [venueOwnerId], { type: "bookingCancelled", targetId: plannedDate.id });

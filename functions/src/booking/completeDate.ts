@@ -18,12 +18,6 @@ interface Completion extends LiveRequest {
   hasDeletedMember: boolean;
 }
 
-interface MeetingOutcome {
-  /** Null unless the pair's conversation is open. */
-  conversationId: string | null;
-  hasPhotoAccess: boolean;
-}
-
 export async function loadCompletion(
   context: ServerContext,
   transaction: Transaction,
@@ -95,20 +89,21 @@ function denyMeeting(context: ServerContext, transaction: Transaction, completio
   return pair;
 }
 
-/** Applies the `met` answer of the caller's feedback, and completes the date if it is still checked in. */
+/**
+ * Applies the `met` answer of the caller's feedback, and completes the date if it is still checked in.
+ * The returned `conversationId` is null unless the pair's conversation is open.
+ */
 export function applyMeetingAnswer(
   context: ActionContext,
   transaction: Transaction,
   completion: Completion,
   met: boolean,
-): MeetingOutcome {
+): { conversationId: string | null } {
   let pair = met ? completion.pair : denyMeeting(context, transaction, completion);
   if (completion.plannedDate.status === "checkedIn") {
     pair = completeDate(context, transaction, { ...completion, pair }, context.userId);
   }
 
-  if (!areBothMembersActive(completion)) {
-    return { conversationId: null, hasPhotoAccess: false };
-  }
-  return { conversationId: isConversationAllowed(pair) ? pair.conversationId : null, hasPhotoAccess: pair.hasMet };
+  const isOpen = isConversationAllowed(pair) && areBothMembersActive(completion);
+  return { conversationId: isOpen ? pair.conversationId : null };
 }

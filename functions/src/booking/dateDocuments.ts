@@ -13,8 +13,6 @@ import type { LiveRequest } from "../requests/requestTransitions";
 export interface Booking extends LiveRequest {
   plannedDate: PlannedDate;
   venueOwnerId: string;
-  /** False if the venue has deleted the slot, which it does first when it closes a day. */
-  hasSlot: boolean;
 }
 
 export async function getDate(context: ServerContext, transaction: Transaction, dateId: string): Promise<PlannedDate> {
@@ -48,6 +46,14 @@ export async function getVenueDate(
   return plannedDate;
 }
 
+export async function getVenueOwnerId(
+  context: ServerContext,
+  transaction: Transaction,
+  venueId: string,
+): Promise<string> {
+  return requireData(await transaction.get(context.getCollection("venues").doc(venueId))).ownerId;
+}
+
 export async function loadDateRequest(
   context: ServerContext,
   transaction: Transaction,
@@ -65,15 +71,9 @@ export async function loadBooking(
   transaction: Transaction,
   plannedDate: PlannedDate,
 ): Promise<Booking> {
-  const [liveRequest, venueSnapshot, slotSnapshot] = await Promise.all([
+  const [liveRequest, venueOwnerId] = await Promise.all([
     loadDateRequest(context, transaction, plannedDate),
-    transaction.get(context.getCollection("venues").doc(plannedDate.venueId)),
-    transaction.get(context.getCollection("slots").doc(plannedDate.slotId)),
+    getVenueOwnerId(context, transaction, plannedDate.venueId),
   ]);
-  return {
-    ...liveRequest,
-    plannedDate,
-    venueOwnerId: requireData(venueSnapshot).ownerId,
-    hasSlot: slotSnapshot.data()?.dateId === plannedDate.id,
-  };
+  return { ...liveRequest, plannedDate, venueOwnerId };
 }

@@ -9,7 +9,7 @@ import type { ActionContext } from "../core/context";
 import { listData } from "../core/documents";
 import { getMemberRequest, readMemberRequest, requireAcceptedWindow } from "../requests/requestDocuments";
 import { buildConcurrentDatesQuery, isInSearchRadius } from "./availabilityQueries";
-import { type OpenSlot, createHold } from "./createHold";
+import { createHold, type OpenSlot } from "./createHold";
 import { getDate } from "./dateDocuments";
 import { expireHold } from "./expireHold";
 

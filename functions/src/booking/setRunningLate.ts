@@ -3,9 +3,8 @@ import type { ActionInput } from "../../../domain/actions";
 import { canSetRunningLate } from "../../../domain/dateRules";
 import { getOtherUserId } from "../../../domain/participants";
 import type { ActionContext } from "../core/context";
-import { requireData } from "../core/documents";
 import { createNotifications } from "../notifications/createNotifications";
-import { getMemberDate } from "./dateDocuments";
+import { getMemberDate, getVenueOwnerId } from "./dateDocuments";
 
 /** Shows the caller's delay to the other member and the venue. It moves no deadline. */
 export async function setRunningLate(
@@ -23,12 +22,12 @@ export async function setRunningLate(
     if (!canSetRunningLate(plannedDate, userId, nowMs)) {
       throw new ActionError("runningLateUnavailable", `dateId=${dateId} awaits no check-in by userId=${userId}`);
     }
-    const venue = requireData(await transaction.get(context.getCollection("venues").doc(plannedDate.venueId)));
+    const venueOwnerId = await getVenueOwnerId(context, transaction, plannedDate.venueId);
     const otherUserId = getOtherUserId(plannedDate, userId);
 
     const runningLateMinutes = { ...plannedDate.runningLateMinutes, [userId]: minutes };
     transaction.update(context.getCollection("dates").doc(dateId), { runningLateMinutes });
     createNotifications(context, transaction, [otherUserId], { type: "runningLate", targetId: dateId });
-    createNotifications(context, transaction, [venue.ownerId], { type: "guestRunningLate", targetId: dateId });
+    createNotifications(context, transaction, [venueOwnerId], { type: "guestRunningLate", targetId: dateId });
   });
 }

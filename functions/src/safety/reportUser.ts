@@ -7,7 +7,6 @@ import { parseMessage } from "../chat/parseMessage";
 import type { ActionContext } from "../core/context";
 import { listData, requireData } from "../core/documents";
 import { getPhotoPath } from "../photos/getPhotoPath";
-import { listPhotos } from "../photos/profilePhotos";
 import { requirePair } from "./requirePair";
 import { saveReport } from "./saveReport";
 
@@ -49,20 +48,14 @@ export async function reportUser(
   context: ActionContext,
   { userId: targetUserId, reason, details }: ActionInput<"reportUser">,
 ): Promise<void> {
+  const nowMs = context.clock.getCurrentTimeMs();
   const pair = await requirePair(context, targetUserId);
-  const [profileSnapshot, photos, messages] = await Promise.all([
-    context.getCollection("profiles").doc(targetUserId).get(),
-    context.firestore.runTransaction((transaction) => listPhotos(context, transaction, targetUserId), {
-      readOnly: true,
-    }),
+  const [profile, photos, messages] = await Promise.all([
+    context.getCollection("profiles").doc(targetUserId).get().then(requireData),
+    context.getCollection("photos").where("userId", "==", targetUserId).orderBy("order").get().then(listData),
     listRecentMessages(context, pair),
   ]);
-  const profile = requireData(profileSnapshot);
-  const { firstName, age, city, values, pace, tastes } = buildProfileSummary(
-    profile,
-    [],
-    context.clock.getCurrentTimeMs(),
-  );
+  const { firstName, age, city, values, pace, tastes } = buildProfileSummary(profile, [], nowMs);
 
   const reportId = await saveReport(context, {
     targetUserId,
