@@ -88,7 +88,9 @@ function checkFunctionsBundle(): void {
     const lazyImports = Object.values(outputs).flatMap(({ imports }) =>
       imports.filter(({ kind }) => kind === "dynamic-import"),
     );
-    const script = [`require("./")`, ...lazyImports.map((lazyImport) => `import("${lazyImport.path}")`)].join(";");
+    const script = ["./", ...lazyImports.map((lazyImport) => lazyImport.path)]
+      .map((name) => `require("${name}");`)
+      .join("");
     runCommand("node", ["--eval", script], deployDirectory);
     console.info(`functions: ${Object.keys(inputs).length} modules; installs and loads outside the repository`);
   } finally {

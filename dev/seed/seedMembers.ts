@@ -12,7 +12,10 @@ const NAMES_BY_GENDER: Record<Gender, string> = {
   nonBinary: "Kit Jo Ash Robin Sasha Remy Quinn Noa",
 };
 
-// Prime to the length of every option list, so that stepping through a list never repeats an item.
+// The test logins have the first three portraits.
+const FIRST_PORTRAIT_INDEX = 3;
+
+// Coprime to the length of every option list, so that stepping through a list never repeats an item.
 const STRIDES = [1, 3, 9, 11, 13];
 
 function pickItems<Item>(items: readonly Item[], itemCount: number, memberIndex: number): Item[] {
@@ -44,9 +47,10 @@ export async function seedMembers(server: TestServer): Promise<Map<string, strin
   for (const gender of GENDERS) {
     for (const firstName of NAMES_BY_GENDER[gender].split(" ")) {
       const options = buildMemberOptions(firstName, gender, userIdsByName.size, currentYear);
-      userIdsByName.set(firstName, await createMember(server, options));
+      const userId = await createMember(server, options);
+      await addProfilePhoto(server, userId, FIRST_PORTRAIT_INDEX + userIdsByName.size);
+      userIdsByName.set(firstName, userId);
     }
   }
-  await Promise.all([...userIdsByName.values()].map((userId, index) => addProfilePhoto(server, userId, index + 3)));
   return userIdsByName;
 }
