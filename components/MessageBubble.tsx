@@ -16,6 +16,7 @@ interface MessageBubbleProps {
   isPending?: boolean;
   /** Draws only an outline, for the note that replaces an unsent message. */
   isUnsent?: boolean;
+  numberOfLines?: number;
   /** Replaces `text` for screen readers, which cannot tell the author from the side. */
   accessibilityLabel?: string;
   /** Called for a tap and for a long press. */
@@ -27,13 +28,18 @@ export function MessageBubble({
   variant,
   isPending = false,
   isUnsent = false,
+  numberOfLines,
   accessibilityLabel,
   onPress,
 }: MessageBubbleProps): ReactElement {
   const style = [styles.bubble, styles[variant], isPending && styles.pending, isUnsent && styles.unsent];
   const textColor = variant === "outgoing" ? "textInverse" : "text";
   const content = (
-    <AppText variant={variant === "companion" ? "companion" : "body"} color={isUnsent ? "textMuted" : textColor}>
+    <AppText
+      variant={variant === "companion" ? "companion" : "body"}
+      color={isUnsent ? "textMuted" : textColor}
+      numberOfLines={numberOfLines}
+    >
       {text}
     </AppText>
   );

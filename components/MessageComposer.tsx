@@ -36,17 +36,19 @@ export function MessageComposer({
     <>
       <FieldError message={errorMessage} />
       <View style={styles.row}>
-        <TextInput
-          value={value}
-          onChangeText={onChangeText}
-          aria-label={placeholder}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance="dark"
-          multiline
-          style={styles.input}
-        />
+        <View style={styles.field}>
+          <TextInput
+            value={value}
+            onChangeText={onChangeText}
+            aria-label={placeholder}
+            placeholder={placeholder}
+            placeholderTextColor={colors.textMuted}
+            selectionColor={colors.accent}
+            keyboardAppearance="dark"
+            multiline
+            style={styles.input}
+          />
+        </View>
         <Touchable
           aria-label="Send"
           disabled={!canSend}
@@ -66,18 +68,22 @@ export function MessageComposer({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
-  input: {
-    ...typography.input,
+  // The padding is on the wrapper, so that scrolled text stays clear of the border.
+  field: {
     flex: 1,
-    minHeight: sizes.button,
-    maxHeight: 132,
-    paddingHorizontal: spacing.screen,
-    paddingTop: 15,
-    paddingBottom: 15,
+    paddingVertical: 3,
     borderRadius: sizes.button / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  input: {
+    ...typography.input,
+    minHeight: sizes.touchTarget,
+    maxHeight: 124,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
     color: colors.text,
   },
   sendButton: {

@@ -1,4 +1,4 @@
-import { type ObjectSchema, object, string, type StringSchema } from "yup";
+import { object, type ObjectSchema, string, type StringSchema } from "yup";
 
 import type { MenuItem } from "./models/order";
 import type { Venue } from "./models/venue";

@@ -31,7 +31,7 @@ export function ChatsScreen(): ReactElement {
           <EmptyState
             illustration={<SpeechBubblesIllustration />}
             title="Meet first. Message after."
-            message="A chat opens here once you’ve had your date. Until then, nobody can message you."
+            message="A chat opens here once you’ve had your date. Nobody can message you before you’ve met them."
           >
             <Button
               label="See your dates"

@@ -38,7 +38,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactEleme
   const isLive = query.status === "ready" && !query.isCached;
   const storedMessages = isLive ? query.data : applyLastMessage(getQueryData(query) ?? [], conversation);
   const messages = mergeOutboxEntries(storedMessages, outboxEntries, userId);
-  const selectedMessage = messages.find(({ id }) => id === selectedMessageId);
+  const selectedMessage = messages.find(({ id, unsent }) => id === selectedMessageId && !unsent);
   useMarkThreadRead(conversation.id, messages.find(({ senderId }) => senderId !== userId)?.sentAt ?? null);
 
   function selectMessage(messageId: string): void {

@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Column } from "@/components/Column";
 import { FooterAction } from "@/components/FooterAction";
+import { MessageBubble } from "@/components/MessageBubble";
 import { Sheet } from "@/components/Sheet";
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { useShowToast } from "@/contexts/ToastContext";
 import { formatDateTime } from "@/domain/formatTime";
 import type { Conversation } from "@/domain/models/conversation";
 import { useAsyncTask } from "@/hooks/useAsyncTask";
+import { useShowErrorToast } from "@/hooks/useShowErrorToast";
 
 import { useOutbox } from "./OutboxContext";
 import type { ThreadMessage } from "./threadRows";
@@ -42,7 +42,8 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
   const { backend } = useAdapters();
   const outbox = useOutbox();
   const showToast = useShowToast();
-  const unsending = useAsyncTask();
+  const showErrorToast = useShowErrorToast();
+  const { runTask } = useAsyncTask();
   const { otherUserId, firstName } = useOtherMember(conversation);
   const isOwn = message.senderId !== otherUserId;
 
@@ -55,9 +56,11 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
     closeWhileRunning(setStringAsync(message.body).then(() => showToast("Copied.")));
   }
 
+  // The listener applies the write at once, and reverts it if the server refuses it.
   function unsendMessage(): void {
     const eraseBody = (): Promise<void> => backend.saveDocument("messages", message.id, { body: "", unsent: true });
-    unsending.runTask(eraseBody, { onSuccess: onClose });
+    onClose();
+    runTask(eraseBody, { onError: showErrorToast });
   }
 
   function reportSender(): void {
@@ -72,9 +75,7 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
       title={isOwn ? "Your message" : `${firstName}’s message`}
       message={describeStatus(message, conversation.open)}
     >
-      <Card>
-        <AppText numberOfLines={PREVIEW_LINE_COUNT}>{message.unsent ? "Unsent" : message.body}</AppText>
-      </Card>
+      <MessageBubble text={message.body} variant={isOwn ? "outgoing" : "incoming"} numberOfLines={PREVIEW_LINE_COUNT} />
       <Column gap="sm">
         {message.status === "failed" && conversation.open && (
           <Button label="Send again" icon="refresh" onPress={() => closeWhileRunning(outbox.resendEntry(message.id))} />
@@ -93,8 +94,6 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
             hint="Unsending erases it for you both. It may have been read already."
             offlineHint="You need a connection to unsend."
             onPress={unsendMessage}
-            isPending={unsending.isPending}
-            error={unsending.error}
           />
         </Column>
       )}

@@ -20,13 +20,13 @@ interface MessageRowProps {
 }
 
 export function MessageRow({ row, otherFirstName, nowMs, onPress }: MessageRowProps): ReactElement {
-  const { message, isFirstOfDay, isLastOfGroup } = row;
+  const { message, isFirstOfDay, isLastOfGroup, hasNewSender } = row;
   const isOwn = message.senderId === useSession().userId;
   const senderName = isOwn ? "You" : otherFirstName;
   const variant = isOwn ? "outgoing" : "incoming";
 
   return (
-    <Column gap="xs" style={styles.row}>
+    <Column gap="xs" style={hasNewSender ? styles.newSenderRow : styles.row}>
       {isFirstOfDay && (
         <AppText variant="overline" color="textMuted" align="center" role="heading" style={styles.day}>
           {formatRelativeDate(message.sentAt, nowMs)}
@@ -50,5 +50,6 @@ export function MessageRow({ row, otherFirstName, nowMs, onPress }: MessageRowPr
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.xs },
-  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  newSenderRow: { paddingTop: spacing.md },
+  day: { paddingVertical: spacing.sm },
 });

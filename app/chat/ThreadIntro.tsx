@@ -38,6 +38,11 @@ export function ThreadIntro({ conversation }: ThreadIntroProps): ReactElement {
       <AppText variant="caption" color="textMuted" align="center">
         {conversation.venueName} · {formatLongDate(conversation.metAt)}
       </AppText>
+      {conversation.open && (
+        <AppText variant="companion" color="primary" align="center" style={styles.invitation}>
+          Pick up where you left off.
+        </AppText>
+      )}
     </Column>
   );
 }
@@ -45,5 +50,6 @@ export function ThreadIntro({ conversation }: ThreadIntroProps): ReactElement {
 const styles = StyleSheet.create({
   intro: { paddingBottom: spacing.lg },
   portrait: { alignItems: "center", paddingTop: spacing.xxxl, paddingBottom: spacing.sm },
+  invitation: { paddingTop: spacing.md },
   glow: { position: "absolute", top: 0 },
 });

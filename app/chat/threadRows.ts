@@ -4,7 +4,7 @@ import type { OutboxEntry } from "@/services/outbox/outboxStorage";
 
 import { isSameLocalDay } from "./isSameLocalDay";
 
-/** Messages from one sender form a group while they are less than this far apart. */
+/** Messages that are less than this far apart form a group, below which one time or status is shown. */
 const GROUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 type StoredMessage = Omit<Message, "conversationId">;
@@ -17,6 +17,7 @@ export interface ThreadRow {
   message: ThreadMessage;
   isFirstOfDay: boolean;
   isLastOfGroup: boolean;
+  hasNewSender: boolean;
 }
 
 /** Applies the conversation's preview to cached `messages`, because the chat list is refreshed more often than a thread. */
@@ -46,7 +47,7 @@ export function mergeOutboxEntries(messages: StoredMessage[], entries: OutboxEnt
 
 function isSameGroup(older: ThreadMessage, newer: ThreadMessage): boolean {
   const isCloseInTime = newer.sentAt - older.sentAt < GROUP_INTERVAL_MS && isSameLocalDay(older.sentAt, newer.sentAt);
-  return isCloseInTime && older.senderId === newer.senderId && older.status === newer.status;
+  return isCloseInTime && older.status === newer.status;
 }
 
 /** `messages` and the result are newest first. */
@@ -57,6 +58,7 @@ export function buildThreadRows(messages: ThreadMessage[]): ThreadRow[] {
     return {
       message,
       isFirstOfDay: olderMessage === undefined || !isSameLocalDay(olderMessage.sentAt, message.sentAt),
+      hasNewSender: olderMessage?.senderId !== message.senderId,
       isLastOfGroup: newerMessage === undefined || !isSameGroup(message, newerMessage),
     };
   });

@@ -44,12 +44,9 @@ export function MenuEditorRow({ menuItem, venueCurrency }: MenuEditorRowProps): 
           {name}
         </AppText>
         <AppText variant="caption" color={needsPrice ? "danger" : "textMuted"}>
-          {priceText}
+          {available ? priceText : `${priceText} · Sold out`}
         </AppText>
       </Touchable>
-      <AppText variant="badge" color={available ? "textMuted" : "accent"} aria-hidden>
-        Sold out
-      </AppText>
       <Toggle label={`${name} sold out`} isOn={!available} onChange={setSoldOut} isDisabled={!isOnline || needsPrice} />
     </Row>
   );

@@ -4,16 +4,14 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { FooterAction } from "@/components/FooterAction";
 import { MenuCardIllustration } from "@/components/illustrations/MenuCardIllustration";
-import { ListGroup } from "@/components/ListGroup";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Section } from "@/components/Section";
 import { useUser } from "@/contexts/UserContext";
 import { groupMenuItems, MAX_MENU_ITEM_COUNT } from "@/domain/menu";
 import { getQueryData } from "@/hooks/getQueryData";
 
 import { VenueTabHeader } from "../venue/VenueTabHeader";
-import { MenuEditorRow } from "./MenuEditorRow";
+import { MenuEditorSection } from "./MenuEditorSection";
 import { useMenu } from "./useMenu";
 
 export function MenuScreen(): ReactElement {
@@ -44,14 +42,8 @@ export function MenuScreen(): ReactElement {
       )}
       <QueryView query={menuQuery}>
         {({ venue, menuItems }) =>
-          groupMenuItems(menuItems).map(({ title, items }) => (
-            <Section key={title} title={title}>
-              <ListGroup>
-                {items.map((menuItem) => (
-                  <MenuEditorRow key={menuItem.id} menuItem={menuItem} venueCurrency={venue.currency} />
-                ))}
-              </ListGroup>
-            </Section>
+          groupMenuItems(menuItems).map((section) => (
+            <MenuEditorSection key={section.title} section={section} venueCurrency={venue.currency} />
           ))
         }
       </QueryView>

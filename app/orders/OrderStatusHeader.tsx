@@ -10,6 +10,7 @@ import { TONE_COLORS } from "@/constants/tones";
 import type { OrderStatus } from "@/domain/models/order";
 
 import { ORDER_STATUS_BADGES } from "./orderLabels";
+import { OrderProgress } from "./OrderProgress";
 
 const EMBLEM_SIZE = 72;
 
@@ -52,6 +53,7 @@ export function OrderStatusHeader({ status }: OrderStatusHeaderProps): ReactElem
       <AppText color="textMuted" align="center">
         {message}
       </AppText>
+      <OrderProgress status={status} color={foreground} />
     </Column>
   );
 }

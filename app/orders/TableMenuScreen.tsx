@@ -21,7 +21,10 @@ import { PaperSkeleton } from "./PaperSkeleton";
 import { useMenu } from "./useMenu";
 
 const NOT_OPEN_TEXT = { title: "Ordering isn’t open yet", message: "The menu opens once you’ve both checked in." };
-const CLOSED_TEXT = { title: "Ordering has closed", message: "If you’re still at the table, the staff can help." };
+const CLOSED_TEXT = {
+  title: "Ordering has closed",
+  message: "If you’re still at the table and would like something more, just ask the staff.",
+};
 
 export function TableMenuScreen({ route }: ScreenProps<"TableMenu">): ReactElement {
   const { dateId } = route.params;

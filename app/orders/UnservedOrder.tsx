@@ -72,7 +72,7 @@ export function UnservedOrder({ order, timeZone }: UnservedOrderProps): ReactEle
         isOpen={isRefundOpen}
         onClose={() => setIsRefundOpen(false)}
         title={`Refund ${total}?`}
-        message={`${order.tableName} won’t get ${itemsText}. We’ll tell the guest and return their money. This can’t be undone.`}
+        message={`This cancels ${itemsText} (${order.tableName}). We’ll tell the guest and return their money. This can’t be undone.`}
         confirmLabel="Refund the order"
         onConfirm={() => refund.runAction({ orderId: order.id }, { onSuccess: () => showToast(`${total} refunded.`) })}
         task={refund}
