@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { FooterAction } from "@/components/FooterAction";
 import { LimitSheet } from "@/components/LimitSheet";
 import { TIER_LABELS } from "@/constants/planLabels";
+import { useShowToast } from "@/contexts/ToastContext";
 import type { Quota } from "@/domain/quota";
 import { useAction } from "@/hooks/useAction";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
@@ -19,10 +20,14 @@ function formatQuotaHint({ tier, limit, usedCount }: Quota): string {
 export function AddVisualRefAction({ quota }: AddVisualRefActionProps): ReactElement {
   const { runAction, isPending, error } = useAction("uploadVisualRef");
   const { pickPhoto, isPicking } = usePhotoPicker();
+  const showToast = useShowToast();
   const [exceededQuota, setExceededQuota] = useState<Quota | null>(null);
 
   function uploadPhoto(photoBase64: string): void {
-    runAction({ photoBase64 }, { onError: ({ details }) => setExceededQuota(details.quota ?? null) });
+    runAction(
+      { photoBase64 },
+      { onSuccess: () => showToast("Photo saved."), onError: ({ details }) => setExceededQuota(details.quota ?? null) },
+    );
   }
 
   return (

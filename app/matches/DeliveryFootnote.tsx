@@ -11,7 +11,7 @@ import type { DeliveryState } from "./useMatchDelivery";
 
 const MESSAGES: Record<Exclude<DeliveryState["kind"], "countdown">, string> = {
   searching: "Looking for your next introduction…",
-  noCandidates: "Nobody else nearby fits right now. We’ll keep looking.",
+  noCandidates: "Nobody else nearby fits right now.",
   paused: "New introductions are paused.",
   offline: "Another introduction is due once you’re back online.",
   failed: "We couldn’t look for your next introduction.",

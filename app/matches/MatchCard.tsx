@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { CompanionBubble } from "@/components/CompanionBubble";
 import { QueryView } from "@/components/QueryView";
@@ -15,11 +16,16 @@ import { SharedTraits } from "./SharedTraits";
 import { UnavailableMatchCard } from "./UnavailableMatchCard";
 import { useCandidateSummary } from "./useCandidateSummary";
 
+const MIN_WIDTH_FOR_CHARACTER = 360;
+
 interface MatchCardProps {
   match: Match;
+  /** One line below the buttons. */
+  hint?: string;
 }
 
-export function MatchCard({ match }: MatchCardProps): ReactElement {
+export function MatchCard({ match, hint }: MatchCardProps): ReactElement {
+  const { width } = useWindowDimensions();
   const summaryQuery = useCandidateSummary(match);
 
   return (
@@ -31,11 +37,16 @@ export function MatchCard({ match }: MatchCardProps): ReactElement {
           <MatchCardFrame>
             <MatchPhoto summary={summary} />
             <Column gap="md" style={styles.reason}>
-              <CompanionBubble text={match.reason} />
+              <CompanionBubble text={match.reason} hasCharacter={width >= MIN_WIDTH_FOR_CHARACTER} />
               <SharedTraits summary={summary} />
             </Column>
             <Column gap="sm" style={styles.actions}>
               <MatchActions match={match} firstName={summary.firstName} />
+              {hint !== undefined && (
+                <AppText variant="caption" color="textMuted" align="center">
+                  {hint}
+                </AppText>
+              )}
             </Column>
           </MatchCardFrame>
         )

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -40,11 +39,8 @@ export function MatchDetailScreen({ navigation, route }: ScreenProps<"MatchDetai
     <Screen title="Introduction">
       <QueryView query={matchQuery} skeleton={<MatchCardSkeleton />}>
         {(match) => (
-          <Column gap="lg">
-            {isAnswered ? <MatchCardSkeleton /> : <MatchCard match={match} />}
-            <AppText variant="caption" color="textMuted" align="center">
-              {formatMatchExpiry(match, nowMs)}
-            </AppText>
+          <Column>
+            {isAnswered ? <MatchCardSkeleton /> : <MatchCard match={match} hint={formatMatchExpiry(match, nowMs)} />}
           </Column>
         )}
       </QueryView>

@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Column } from "@/components/Column";
 import { Icon } from "@/components/Icon";
 import { SilhouetteIllustration } from "@/components/illustrations/SilhouetteIllustration";
 import { Row } from "@/components/Row";
@@ -21,6 +20,8 @@ import { useMatchPhotoHeight } from "./useMatchPhotoHeight";
 // The card's surface at rising opacity. The name sits on the last two stops, so it stays legible on any photo.
 const FADE_COLORS = [`${colors.surface}00`, `${colors.surface}40`, `${colors.surface}B8`, colors.surface] as const;
 const FADE_LOCATIONS = [0, 0.25, 0.55, 1] as const;
+// Faces usually sit above the centre of a portrait.
+const PHOTO_POSITION = { top: "25%", left: "50%" } as const;
 const MAX_TITLE_NAME_LENGTH = 12;
 
 interface MatchPhotoProps {
@@ -44,25 +45,30 @@ export function MatchPhoto({ summary }: MatchPhotoProps): ReactElement {
       >
         <View style={StyleSheet.absoluteFill}>
           {photo ? (
-            <Image source={photo.blurredDataUri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
+            <Image
+              source={photo.blurredDataUri}
+              accessibilityLabel=""
+              cachePolicy="memory"
+              contentPosition={PHOTO_POSITION}
+              style={styles.image}
+            />
           ) : (
             <SilhouetteIllustration />
           )}
         </View>
         <LinearGradient colors={FADE_COLORS} locations={FADE_LOCATIONS} style={styles.caption}>
-          <Column isFlexible>
-            <AppText variant={firstName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}>
+          <Row>
+            <AppText variant={firstName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"} style={styles.name}>
               {firstName}, {age}
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          </Column>
-          <Row gap="xs" style={styles.profileHint}>
-            {photos.length > 1 && <Icon name="images-outline" size={sizes.iconSmall} />}
-            <AppText variant="badge">{photos.length > 1 ? photos.length : "Profile"}</AppText>
-            <Icon name="chevron-forward" size={sizes.iconSmall} />
+            <Row gap="xs" style={styles.profileHint}>
+              <AppText variant="badge">{photos.length > 1 ? `${photos.length} photos` : "Profile"}</AppText>
+              <Icon name="chevron-forward" size={sizes.iconSmall} />
+            </Row>
           </Row>
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
         </LinearGradient>
       </Touchable>
       <Row style={styles.overlay}>
@@ -84,13 +90,11 @@ const styles = StyleSheet.create({
   photo: { justifyContent: "flex-end" },
   image: { flex: 1 },
   caption: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: 2 * spacing.xxxl,
+    paddingTop: 2 * spacing.xxl,
     paddingBottom: spacing.md,
   },
+  name: { flex: 1 },
   profileHint: {
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,

@@ -53,7 +53,8 @@ export function TodayScreen(): ReactElement {
             <DeliveryPanel state={deliveryState} onRetry={refreshMatches} />
           ) : (
             <>
-              <MatchCarousel matches={todayMatches} />
+              {/* The key scrolls a newly delivered match into view. */}
+              <MatchCarousel key={todayMatches[0]?.id} matches={todayMatches} />
               <DeliveryFootnote state={deliveryState} onRetry={refreshMatches} />
             </>
           )

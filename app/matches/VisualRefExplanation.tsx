@@ -8,11 +8,7 @@ export function VisualRefExplanation(): ReactElement {
   return (
     <Section title="How they’re used">
       <ListGroup>
-        <ListRow
-          icon="git-compare-outline"
-          title="Only to break a tie"
-          subtitle="Values, pace and taste always come first."
-        />
+        <ListRow icon="git-compare-outline" title="Only to break a tie" subtitle="Values, pace and taste come first." />
         <ListRow
           icon="scan-outline"
           title="No face is analysed"

@@ -51,7 +51,8 @@ export function useMatchDelivery(schedule: MatchSchedule | null, nowMs: EpochMs)
   useEffect(refreshMatches, [refreshMatches]);
 
   const isDueOnScreen = isFocused && schedule?.isPaused === false && schedule.nextMatchAt === null;
-  const isRetryDue = result !== null && nowMs >= result.retryAt;
+  // A member can resume while a call that will answer `paused` is still in flight.
+  const isRetryDue = result !== null && (result.status === "paused" ? isDueOnScreen : nowMs >= result.retryAt);
   useEffect(() => {
     if (isDueOnScreen) {
       refreshMatches();

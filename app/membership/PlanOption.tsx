@@ -35,12 +35,12 @@ export function PlanOption({ storePlan, savingPercent, isSelected, onSelect }: P
             style={StyleSheet.absoluteFill}
           />
         )}
-        <Row isWrapping>
-          <AppText variant="heading">{TIER_LABELS[storePlan.tier]}</AppText>
-          {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} tone="success" />}
-          <AppText variant="bodyStrong" align="right" style={styles.price}>
-            {formatPlanPrice(storePlan)}
-          </AppText>
+        <Row isWrapping style={styles.heading}>
+          <Row>
+            <AppText variant="heading">{TIER_LABELS[storePlan.tier]}</AppText>
+            {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} tone="success" />}
+          </Row>
+          <AppText variant="bodyStrong">{formatPlanPrice(storePlan)}</AppText>
         </Row>
         <PlanBenefits tier={storePlan.tier} />
       </Card>
@@ -50,5 +50,5 @@ export function PlanOption({ storePlan, savingPercent, isSelected, onSelect }: P
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, overflow: "hidden" },
-  price: { flexGrow: 1 },
+  heading: { justifyContent: "space-between" },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,7 @@ interface QuotaMeterProps {
 }
 
 export function QuotaMeter({ label, quota: { limit, usedCount } }: QuotaMeterProps): ReactElement {
-  const usage = limit === null ? `${usedCount} · Unlimited` : `${usedCount} of ${limit}`;
+  const usage = limit === null ? "Unlimited" : `${Math.min(usedCount, limit)} of ${limit}`;
   const segmentCount = Math.min(limit ?? 0, MAX_SEGMENT_COUNT);
 
   return (
@@ -30,10 +31,20 @@ export function QuotaMeter({ label, quota: { limit, usedCount } }: QuotaMeterPro
           {usage}
         </AppText>
       </Row>
-      {limit !== null && (
+      {limit === null ? (
+        <LinearGradient
+          colors={[colors.surfaceAccent, colors.accent]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.bar}
+        />
+      ) : (
         <Row gap="xs">
           {Array.from({ length: segmentCount }, (_, index) => (
-            <View key={index} style={[styles.segment, index / segmentCount < usedCount / limit && styles.used]} />
+            <View
+              key={index}
+              style={[styles.bar, styles.segment, index / segmentCount < usedCount / limit && styles.used]}
+            />
           ))}
         </Row>
       )}
@@ -43,6 +54,7 @@ export function QuotaMeter({ label, quota: { limit, usedCount } }: QuotaMeterPro
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  segment: { flex: 1, height: 5, borderRadius: radii.full, backgroundColor: colors.divider },
+  bar: { height: 5, borderRadius: radii.full },
+  segment: { flex: 1, backgroundColor: colors.divider },
   used: { backgroundColor: colors.primary },
 });

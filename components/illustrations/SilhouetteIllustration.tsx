@@ -6,6 +6,8 @@ import { colors, illustrationColors } from "@/constants/colors";
 import { Candle } from "./Candle";
 import { Glow } from "./Glow";
 
+const SCONCE_X_POSITIONS = [38, 312];
+
 /** A figure at a window, in place of a photo. It fills its parent. */
 export function SilhouetteIllustration(): ReactElement {
   return (
@@ -24,8 +26,14 @@ export function SilhouetteIllustration(): ReactElement {
         <Circle cx={175} cy={176} r={40} />
         <Path d="M160 205h30v24q58 10 62 66v65H98v-65q4-56 62-66Z" />
       </G>
-      <Glow cx={308} cy={196} r={46} />
-      <Candle x={308} y={250} scale={0.9} />
+      {SCONCE_X_POSITIONS.map((x) => (
+        <G key={x} transform={`translate(${x} 196)`}>
+          <Glow cx={0} cy={-40} r={38} />
+          <Path d="M-8 0h16q-1 9-6 11v8h-4v-8q-5-2-6-11Z" fill={illustrationColors.wood} />
+          <Circle cy={22} r={4} fill={illustrationColors.wood} />
+          <Candle x={0} y={0} scale={0.7} />
+        </G>
+      ))}
     </Svg>
   );
 }
