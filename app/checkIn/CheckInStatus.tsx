@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { EmptyTableIllustration } from "@/components/illustrations/EmptyTableIllustration";
 import { TableClockIllustration } from "@/components/illustrations/TableClockIllustration";
 import { UnlitCandleIllustration } from "@/components/illustrations/UnlitCandleIllustration";
+import { TableNameCard } from "@/components/TableNameCard";
 import { useUser } from "@/contexts/UserContext";
 import type { DatePhase } from "@/domain/datePhase";
 import { getCheckInWindow } from "@/domain/dateRules";
@@ -51,12 +52,12 @@ export function CheckInStatus({ phase, plannedDate, nowMs }: CheckInStatusProps)
     waitingForOther: {
       illustration: <PairPresence plannedDate={plannedDate} />,
       title: "You’re checked in",
-      message: `We’ve told ${otherName}, who has until ${closingTime} to check in. Your table is ${plannedDate.tableName}.`,
+      message: `We’ve told ${otherName}, who has until ${closingTime} to check in.`,
     },
     checkedIn: {
       illustration: <PairPresence plannedDate={plannedDate} />,
       title: "You’re both here",
-      message: `Enjoy ${venueName}. Order when you’re ready, then put the phone away.`,
+      message: "Order when you’re ready, then put the phone away and enjoy it.",
     },
     completed: {
       illustration: <EmptyTableIllustration />,
@@ -88,6 +89,9 @@ export function CheckInStatus({ phase, plannedDate, nowMs }: CheckInStatusProps)
         <AppText variant="title" color="primary">
           {formatCountdown(opensAt - nowMs)} to go
         </AppText>
+      )}
+      {(phase === "waitingForOther" || phase === "checkedIn") && (
+        <TableNameCard overline={`Your table at ${venueName}`} tableName={plannedDate.tableName} />
       )}
     </EmptyState>
   );

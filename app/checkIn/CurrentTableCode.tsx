@@ -24,7 +24,7 @@ export function CurrentTableCode(): ReactElement {
         <>
           <TableCodeCard code={code} remainingMs={remainingMs} />
           <AppText variant="caption" color="textMuted" align="center">
-            Show this to each guest as they arrive. It works for every table.
+            Show this to each guest as they arrive.
           </AppText>
         </>
       )}

@@ -21,7 +21,7 @@ import { playSuccessHaptic } from "@/services/haptics";
 import { CheckInFrame } from "./CheckInFrame";
 import { CheckInPrompt } from "./CheckInPrompt";
 
-const VIEWFINDER_WINDOW_HEIGHT_RATIO = 0.48;
+const VIEWFINDER_MIN_HEIGHT = 260;
 
 interface ScanCodeStepProps {
   plannedDate: PlannedDate;
@@ -33,17 +33,17 @@ export function ScanCodeStep({ plannedDate, onSwitchToTyping }: ScanCodeStepProp
   const { CodeScanner } = useAdapters();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const viewfinderHeight = useWindowDimensions().height * VIEWFINDER_WINDOW_HEIGHT_RATIO;
+  const { fontScale } = useWindowDimensions();
   const { runAction, isPending, error, clearError } = useAction("checkIn");
   const [hasScannedOtherCode, setHasScannedOtherCode] = useState(false);
   // The camera reports a code many times a second, and each attempt counts against the rate limit.
-  const lastScannedTextRef = useRef<string | null>(null);
+  const scannedTextsRef = useRef(new Set<string>());
 
   function handleScan(text: string): void {
-    if (isPending || text === lastScannedTextRef.current) {
+    if (isPending || scannedTextsRef.current.has(text)) {
       return;
     }
-    lastScannedTextRef.current = text;
+    scannedTextsRef.current.add(text);
     const isTableCode = tableCodeSchema.isValidSync(text);
     clearError();
     setHasScannedOtherCode(!isTableCode);
@@ -53,7 +53,7 @@ export function ScanCodeStep({ plannedDate, onSwitchToTyping }: ScanCodeStepProp
   }
 
   function restartScan(): void {
-    lastScannedTextRef.current = null;
+    scannedTextsRef.current.clear();
     clearError();
   }
 
@@ -75,7 +75,7 @@ export function ScanCodeStep({ plannedDate, onSwitchToTyping }: ScanCodeStepProp
       }
     >
       <CheckInPrompt title="Scan the table code" plannedDate={plannedDate} />
-      <View style={[styles.viewfinder, { height: viewfinderHeight }]}>
+      <View style={[styles.viewfinder, { minHeight: VIEWFINDER_MIN_HEIGHT * fontScale }]}>
         {isOnline && isFocused && <CodeScanner onScan={handleScan} onFailure={onSwitchToTyping} />}
         {!isOnline && (
           <Column gap="lg" isFlexible style={styles.message}>
@@ -95,7 +95,7 @@ export function ScanCodeStep({ plannedDate, onSwitchToTyping }: ScanCodeStepProp
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: colors.surface },
+  viewfinder: { flex: 1, overflow: "hidden", borderRadius: radii.sheet, backgroundColor: colors.surface },
   message: { alignItems: "center", justifyContent: "center", padding: spacing.xl },
   scrim: { backgroundColor: colors.scrim },
 });

@@ -29,7 +29,11 @@ export function VenueDirectory(): ReactElement {
           <EmptyState
             illustration={<ShopfrontIllustration />}
             title={isFiltered ? "Nowhere like that nearby" : "No venues near you yet"}
-            message="Places around your city appear here once we’ve reviewed them."
+            message={
+              isFiltered
+                ? "Try another price or kind of place."
+                : "Places around your city appear here once we’ve reviewed them."
+            }
           >
             {isFiltered && (
               <Button label="Show all venues" variant="secondary" onPress={() => setFilter(EMPTY_FILTER)} />

@@ -31,7 +31,7 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactElem
   const guestNames = formatGuestNames(booking);
 
   function handleCancelled(): void {
-    showToast("Booking cancelled. We’ve told them both.");
+    showToast("Booking cancelled. They’ve been told.");
     onClose();
   }
 

@@ -2,19 +2,18 @@ import { type ReactElement, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
-import { Row } from "@/components/Row";
 import { Sheet } from "@/components/Sheet";
 import { formatCount } from "@/domain/formatCount";
 import { countRangeDays, type DateRange, MAX_RANGE_DAY_COUNT, type SlotSchedule } from "@/domain/slotSchedule";
 import { addDays, type CalendarDate } from "@/domain/time";
 
 import { RangeCalendar } from "./RangeCalendar";
+import { ToggleGrid } from "./ToggleGrid";
 import { formatDateRange } from "./venueCalendar";
 
-const PRESET_DAY_COUNTS = [7, 30, MAX_RANGE_DAY_COUNT];
+const PRESET_OPTIONS = [7, 30, MAX_RANGE_DAY_COUNT].map((value) => ({ value, label: formatCount(value, "day") }));
 
 interface DateRangeFieldProps {
   control: Control<SlotSchedule>;
@@ -50,17 +49,13 @@ export function DateRangeField({ control, today }: DateRangeFieldProps): ReactEl
         title={formatDateRange(range)}
         message="Tap the first day, then the last."
       >
-        <Row isWrapping>
-          {PRESET_DAY_COUNTS.map((dayCount) => (
-            <Chip
-              key={dayCount}
-              role="radio"
-              label={formatCount(dayCount, "day")}
-              isSelected={dayCount === countRangeDays(range)}
-              onPress={() => toField.onChange(addDays(range.fromDate, dayCount - 1))}
-            />
-          ))}
-        </Row>
+        <ToggleGrid
+          role="radio"
+          options={PRESET_OPTIONS}
+          selectedValues={[countRangeDays(range)]}
+          columnCount={PRESET_OPTIONS.length}
+          onToggle={(dayCount) => toField.onChange(addDays(range.fromDate, dayCount - 1))}
+        />
         <RangeCalendar range={range} today={today} onChange={setRange} />
         <Button label="Use these dates" detail={dayCountLabel} onPress={closeCalendar} />
       </Sheet>

@@ -45,5 +45,11 @@ export function SlotTile({ slot, tableName, timeZone, onPress }: SlotTileProps):
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: "31%", alignItems: "center", padding: spacing.sm, borderRadius: radii.tile },
+  tile: {
+    minWidth: "31%",
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+  },
 });

@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { FooterAction } from "@/components/FooterAction";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { TableNameCard } from "@/components/TableNameCard";
 import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
 import { useShowToast } from "@/contexts/ToastContext";
 import { useAction } from "@/hooks/useAction";
 
 import type { ScreenProps } from "../navigation/routes";
-import { TableNameCard } from "./TableNameCard";
 import { TableNameField } from "./TableNameField";
 import { useTableForm } from "./useTableForm";
 
@@ -28,6 +29,7 @@ export function TableEditorScreen({ route }: ScreenProps<"TableEditor">): ReactE
   }
 
   const form = useTableForm({ id: tableId, name }, () => finishEditing("Table renamed."));
+  const typedName = useWatch({ control: form.control, name: "name" });
 
   return (
     <Screen
@@ -41,8 +43,8 @@ export function TableEditorScreen({ route }: ScreenProps<"TableEditor">): ReactE
         />
       }
     >
-      <TableNameCard control={form.control} />
-      <TableNameField form={form} label="Name" hint="Bookings that are still to come get the new name too." />
+      <TableNameCard overline="Table for two" tableName={typedName.trim() || name} />
+      <TableNameField form={form} label="Name" hint="Upcoming bookings get the new name too." />
       <ListGroup>
         <ListRow icon="trash-outline" title="Remove this table" isDestructive onPress={() => setIsRemovalOpen(true)} />
       </ListGroup>

@@ -50,7 +50,7 @@ export function TableSlotsCard({ tableName, timeZone, slots, bookings }: TableSl
         ))}
         {slots.length === 0 && (
           <AppText variant="caption" color="textMuted">
-            Not offered on this day
+            Nothing to book on this day
           </AppText>
         )}
       </Row>

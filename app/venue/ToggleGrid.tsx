@@ -14,14 +14,16 @@ interface ToggleGridProps<Value> {
   options: { value: Value; label: string; accessibilityLabel?: string; isDisabled?: boolean }[];
   selectedValues: Value[];
   columnCount: number;
+  role?: "checkbox" | "radio";
   onToggle: (value: Value) => void;
 }
 
-/** Checkboxes as tiles of equal width. */
+/** Options as tiles of equal width. */
 export function ToggleGrid<Value extends string | number>({
   options,
   selectedValues,
   columnCount,
+  role = "checkbox",
   onToggle,
 }: ToggleGridProps<Value>): ReactElement {
   function handlePress(value: Value): void {
@@ -36,7 +38,7 @@ export function ToggleGrid<Value extends string | number>({
         return (
           <Touchable
             key={value}
-            role="checkbox"
+            role={role}
             aria-checked={isSelected}
             aria-label={accessibilityLabel}
             disabled={isDisabled}

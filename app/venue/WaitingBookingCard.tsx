@@ -38,7 +38,7 @@ export function WaitingBookingCard({ booking }: WaitingBookingCardProps): ReactE
 
   function handleConfirmed(): void {
     playSuccessHaptic();
-    showToast("Booking confirmed. We’ve told them both.");
+    showToast("Booking confirmed. They’ve been told.");
   }
 
   function confirmBooking(): void {

@@ -2,13 +2,9 @@ import { type BarcodeSettings, CameraView, useCameraPermissions } from "expo-cam
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
 
-import { spacing } from "@/constants/layout";
 import type { CodeScannerProps } from "@/services/adapters/CodeScannerProps";
 
-import { AppText } from "../AppText";
-import { Button } from "../Button";
-import { Column } from "../Column";
-import { IconTile } from "../IconTile";
+import { CameraRationale } from "../CameraRationale";
 import { ViewfinderFrame } from "../ViewfinderFrame";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
@@ -38,13 +34,7 @@ export function NativeCodeScanner({ onScan, onFailure }: CodeScannerProps): Reac
     return null;
   }
   if (!permission.granted) {
-    return (
-      <Column gap="lg" isFlexible style={styles.rationale}>
-        <IconTile icon="camera-outline" />
-        <AppText align="center">We use the camera only to read the table code. No picture is taken or kept.</AppText>
-        <Button label="Open the camera" onPress={handleRequestPress} />
-      </Column>
-    );
+    return <CameraRationale onContinue={handleRequestPress} />;
   }
   return (
     <>
@@ -59,7 +49,3 @@ export function NativeCodeScanner({ onScan, onFailure }: CodeScannerProps): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rationale: { alignItems: "center", justifyContent: "center", padding: spacing.xl },
-});

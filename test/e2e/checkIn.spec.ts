@@ -9,8 +9,8 @@ import { expectText, setOnline, tapButton } from "./support/interactions";
 import { checkInWithCode, readTableCode } from "./support/venue";
 
 test("one member types the venue's code and the other scans it", async ({ server, openApp }) => {
-  const senderId = await createMemberWithPhoto(server, 0);
-  const recipientId = await createMemberWithPhoto(server, 1, { firstName: "Theo", gender: "man" });
+  const senderId = await createMemberWithPhoto(server, 1);
+  const recipientId = await createMemberWithPhoto(server, 0, { firstName: "Theo", gender: "man" });
   const { venue } = await createConfirmedDate(server, { senderId, recipientId, startAt: Date.now() });
   await createMenuItem(server, venue);
   const venuePage = await openApp(venue.ownerId);
@@ -18,11 +18,14 @@ test("one member types the venue's code and the other scans it", async ({ server
 
   const senderPage = await openApp(senderId);
   await tapButton(senderPage, /Check in at Marlowe’s/);
-  await captureScreen(senderPage, "check-in-scan");
+  await captureScreen(senderPage, "check-in-permission");
   await setOnline(senderPage, false);
   await captureScreen(senderPage, "check-in-offline");
   await setOnline(senderPage, true);
-  await tapButton(senderPage, "Type the code instead");
+  await tapButton(senderPage, "Open the camera");
+  await captureScreen(senderPage, "check-in-scan");
+  await tapButton(senderPage, "Simulate a denial");
+  await expectText(senderPage, "Camera access is off");
   await senderPage.getByRole("textbox", { name: "Table code" }).fill("ABCD-0000");
   await tapButton(senderPage, "Check in");
   await expectText(senderPage, "That isn’t the current code.");
@@ -34,6 +37,7 @@ test("one member types the venue's code and the other scans it", async ({ server
 
   const recipientPage = await openApp(recipientId);
   await tapButton(recipientPage, /Check in at Marlowe’s/);
+  await tapButton(recipientPage, "Open the camera");
   await recipientPage.getByLabel("Simulated QR code").fill(code);
   await recipientPage.getByLabel("Simulated QR code").press("Enter");
   await expectText(senderPage, "You’re both here");

@@ -68,7 +68,7 @@ test("a venue in review names 6 tables and publishes a month in one form", async
 
 test("a venue answers its queue, follows arrivals and cancels a booking", async ({ server, openApp }) => {
   const venue = await createVenue(server, { tables: TABLES });
-  const arrivalTime = Math.round(Date.now() / (15 * MINUTE_MS)) * 15 * MINUTE_MS;
+  const arrivalTime = Math.floor(Date.now() / (15 * MINUTE_MS)) * 15 * MINUTE_MS;
   await createCheckedInDate(server, await createPair(server, venue, ["Ana", "Jo"], arrivalTime));
   const arriving = await createConfirmedDate(server, await createPair(server, venue, ["Kit", "Omar"], arrivalTime));
   server.clock.setTime(Date.now() - 48 * MINUTE_MS);
