@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { useSession } from "@/contexts/SessionContext";
 import type { Participants } from "@/domain/models/pair";
-import { ERASED_USER_ID } from "@/domain/models/user";
 import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useActionQuery } from "@/hooks/useActionQuery";
@@ -23,7 +22,8 @@ export function AskAgainButton({ participants, endedRequestId, variant }: AskAga
   const { userId } = useSession();
   const otherUserId = getOtherUserId(participants, userId);
   const firstName = getOtherFirstName(participants, userId);
-  const hasAccount = otherUserId !== ERASED_USER_ID;
+  // A deletion request removes the stored first name.
+  const hasAccount = otherUserId in participants.firstNames;
   const eligibility = useActionQuery("getRequestEligibility", hasAccount ? { otherUserId } : null);
   const newerRequest = getQueryData(useLiveRequests())?.find(
     ({ id, memberIds }) => id !== endedRequestId && memberIds.includes(otherUserId),
@@ -42,7 +42,7 @@ export function AskAgainButton({ participants, endedRequestId, variant }: AskAga
   if (getQueryData(eligibility)?.canAskAgain) {
     return (
       <Button
-        label={`Ask ${firstName} again`}
+        label="Ask again"
         variant={variant}
         onPress={() => navigation.navigate("DateRequest", { otherUserId, firstName, matchId: null })}
       />

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { EmptyState } from "@/components/EmptyState";
+import { UnlitCandleIllustration } from "@/components/illustrations/UnlitCandleIllustration";
 import { LoadingRegion } from "@/components/LoadingRegion";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
@@ -11,11 +13,12 @@ import { useNow } from "@/hooks/useNow";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import type { ScreenProps } from "../navigation/routes";
+import { ArrivalNotices } from "./dateDetail/ArrivalNotices";
 import { DateNextStep } from "./dateDetail/DateNextStep";
-import { DateNotices } from "./dateDetail/DateNotices";
 import { DateShortcuts } from "./dateDetail/DateShortcuts";
 import { DateTicket } from "./dateDetail/DateTicket";
 import type { DateView } from "./dateDetail/DateView";
+import { describeDateEnding } from "./dateDetail/describeDateEnding";
 import { FollowUpLinks } from "./dateDetail/FollowUpLinks";
 import { PreparationLinks } from "./dateDetail/PreparationLinks";
 import { OtherMemberHeader } from "./OtherMemberHeader";
@@ -48,6 +51,7 @@ export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactEle
       otherUserId: getOtherUserId(plannedDate, userId),
       otherFirstName: getOtherFirstName(plannedDate, userId),
     };
+    const ending = describeDateEnding(view);
 
     return (
       <Screen
@@ -56,8 +60,9 @@ export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactEle
         onRefresh={query.retryQuery}
       >
         <DateTicket {...view} />
-        <DateNotices {...view} />
-        {(isPreparing || phase === "checkedIn") && <DateShortcuts {...view} />}
+        <ArrivalNotices {...view} />
+        {ending && <EmptyState illustration={<UnlitCandleIllustration />} {...ending} />}
+        {isPreparing && <DateShortcuts {...view} />}
         {isPreparing && <PreparationLinks {...view} />}
         {(phase === "checkedIn" || phase === "completed") && <FollowUpLinks {...view} />}
       </Screen>

@@ -42,7 +42,7 @@ export function TileButton({
       style={[styles.tile, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
       <Icon name={isSelected ? "checkmark" : icon} color={isSelected ? "textInverse" : "primary"} />
-      <AppText variant="chip" color={isSelected ? "textInverse" : "text"} align="center">
+      <AppText variant="captionStrong" color={isSelected ? "textInverse" : "text"} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: "stretch",
     alignItems: "center",
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
     borderWidth: 1,

@@ -57,7 +57,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">):
           onClose={closeSheet}
           title={`Unblock ${getBlockedName(selectedBlock)}?`}
           message="They won’t be told. Your cancelled dates, your chat and your view of their photos don’t come back."
-          confirmLabel="Unblock"
+          confirmLabel="Yes, unblock"
           isDestructive={false}
           task={unblock}
           onConfirm={() => unblock.runAction({ userId: selectedBlock.blockedId }, { onSuccess: closeSheet })}

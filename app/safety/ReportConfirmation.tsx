@@ -28,7 +28,7 @@ export function ReportConfirmation({ target, onBlocked }: ReportConfirmationProp
       <EmptyState
         illustration={<ShieldIllustration />}
         title="Thank you for telling us"
-        message="Someone on our team will read your report."
+        message="Our team will read your report."
       />
       {target.kind === "member" && (
         <Card>

@@ -45,9 +45,7 @@ export function SafetyButton({
         isOpen={isOpen}
         onClose={closeSheet}
         title={isConfirmingBlock ? `Block ${firstName}?` : "Your safety"}
-        message={
-          isConfirmingBlock ? formatBlockConsequence(firstName) : "If something feels wrong, you never owe a reason."
-        }
+        message={isConfirmingBlock ? formatBlockConsequence(firstName) : "You can leave at any time, for any reason."}
       >
         {isConfirmingBlock ? (
           <Column gap="sm">

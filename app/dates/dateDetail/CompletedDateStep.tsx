@@ -16,7 +16,11 @@ export function CompletedDateStep({ plannedDate, userId }: DateView): ReactEleme
 
   return (
     <>
-      {needsFeedback && <Button label="Give feedback" onPress={() => navigation.navigate("Feedback", { dateId })} />}
+      <Button
+        label={needsFeedback ? "Give feedback" : "Your feedback"}
+        variant={needsFeedback ? "primary" : "text"}
+        onPress={() => navigation.navigate("Feedback", { dateId })}
+      />
       <AskAgainButton
         participants={plannedDate}
         endedRequestId={requestId}

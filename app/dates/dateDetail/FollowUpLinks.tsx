@@ -34,6 +34,12 @@ export function FollowUpLinks(view: DateView): ReactElement {
     <ListGroup>
       <ChatLink {...view} />
       <ListRow
+        icon="eye-outline"
+        title="Their photo"
+        subtitle="It clears once you’ve met"
+        onPress={() => navigation.navigate("PhotoReveal", params)}
+      />
+      <ListRow
         icon="receipt-outline"
         title="Your orders"
         subtitle="Receipts from your table"

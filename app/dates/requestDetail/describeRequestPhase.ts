@@ -25,11 +25,17 @@ export function describeRequestPhase(
         : { title: RELEASE_TITLES[request.releaseReason], message: RELEASE_MESSAGE };
     case "hasDate":
       return request.isLive
-        ? { title: "Your table has been picked", message: "One of you has already chosen. It’s all on your ticket." }
+        ? {
+            title: "Your table has been picked",
+            message: "One of you has already chosen. The place and time are on your ticket.",
+          }
         : { title: `Your date with ${firstName}`, message: "This date has ended. Your ticket shows how." };
     case "declined":
       return request.fromUser === userId
-        ? { title: `${firstName} said no this time`, message: "It happens to everyone. Someone new is on the way." }
+        ? {
+            title: `${firstName} said no this time`,
+            message: "It happens to everyone, and your introductions carry on.",
+          }
         : { title: "You declined this request", message: `${firstName} can’t ask you again.` };
     case "expired":
       return {

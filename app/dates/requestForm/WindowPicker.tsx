@@ -16,9 +16,9 @@ import { addDays, getLocalDate } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 
 import { formatTimeRange } from "../formatDateText";
+import { TileButton } from "../TileButton";
 import { buildTimeWindow } from "./buildTimeWindow";
 import { CustomWindowSheet } from "./CustomWindowSheet";
-import { TileButton } from "../TileButton";
 
 const PRESET_DURATION_HOURS = 3;
 const PRESETS: { startHour: number; icon: IconName }[] = [

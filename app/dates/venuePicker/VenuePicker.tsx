@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { FooterAction } from "@/components/FooterAction";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
@@ -54,7 +55,8 @@ export function VenuePicker({ request, window, releaseReason, hold }: VenuePicke
   const showsAllTypes = scope === "allTypes" || isRequestedTypeEmpty;
   const allPages = useVenuePages(showsAllTypes ? { requestId, venueType: null } : null);
   const pages = showsAllTypes ? allPages : requestedPages;
-  const venues = getQueryData(pages) ?? [];
+  // The requested type stays on screen while the other types load.
+  const venues = getQueryData(pages) ?? getQueryData(requestedPages) ?? [];
   const selectedSlot = findSlot(venues, selection.slotId);
 
   const header = <OtherMemberHeader title="Pick a table" participants={request} />;
@@ -126,11 +128,12 @@ export function VenuePicker({ request, window, releaseReason, hold }: VenuePicke
         }
         footer={
           <Column gap="sm">
+            <ErrorNotice error={pages.pageError} />
             {pages.hasNextPage && (
               <Button
                 label="More places"
                 variant="secondary"
-                isPending={pages.isLoadingNextPage}
+                isPending={pages.isLoadingPage}
                 onPress={pages.loadNextPage}
               />
             )}

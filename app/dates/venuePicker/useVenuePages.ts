@@ -1,11 +1,12 @@
 import { useState } from "react";
 
+import type { ActionError } from "@/domain/ActionError";
 import type { ActionInput } from "@/domain/actions";
 import type { VenueAvailability } from "@/domain/actions/bookingActions";
 import { useActionQuery } from "@/hooks/useActionQuery";
 import type { PagedQueryState } from "@/hooks/usePagedQuery";
 
-export type VenuePages = PagedQueryState<VenueAvailability> & { isLoadingNextPage: boolean };
+export type VenuePages = PagedQueryState<VenueAvailability> & { isLoadingPage: boolean; pageError: ActionError | null };
 
 interface Paging {
   cursor: string | null;
@@ -29,7 +30,8 @@ export function useVenuePages(search: Omit<ActionInput<"listAvailableSlots">, "c
       retryQuery,
       hasNextPage: true,
       loadNextPage: page.retryQuery,
-      isLoadingNextPage: page.status === "loading",
+      isLoadingPage: page.status === "loading",
+      pageError: page.status === "error" ? page.error : null,
     };
     return previousVenues.length === 0
       ? { ...page, ...controls }
@@ -45,5 +47,5 @@ export function useVenuePages(search: Omit<ActionInput<"listAvailableSlots">, "c
   if (hasNextPage && venues.length === 0) {
     loadNextPage();
   }
-  return { ...page, data, retryQuery, hasNextPage, loadNextPage, isLoadingNextPage: false };
+  return { ...page, data, retryQuery, hasNextPage, loadNextPage, isLoadingPage: false, pageError: null };
 }

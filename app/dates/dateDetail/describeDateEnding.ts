@@ -1,44 +1,20 @@
-import type { ComponentProps } from "react";
-
-import type { Notice } from "@/components/Notice";
 import { getCheckInWindow } from "@/domain/dateRules";
 import { formatTime } from "@/domain/formatTime";
 
 import { RELEASE_TITLES } from "../releaseMessages";
 import type { DateView } from "./DateView";
 
-/** Returns null for a phase that the ticket and the next step already explain. */
-export function describeDatePhase({
+/** Explains why a date did not take place. Returns null for every other phase. */
+export function describeDateEnding({
   plannedDate,
   phase,
   otherFirstName,
-}: DateView): ComponentProps<typeof Notice> | null {
-  const closingTime = formatTime(getCheckInWindow(plannedDate).closesAt, plannedDate.venue.timeZone);
-
+}: DateView): { title: string; message: string } | null {
   switch (phase) {
-    case "held":
-    case "confirmed":
-    case "checkInOpen":
-    case "completed":
-      return null;
-    case "waitingForOther":
-      return {
-        tone: "primary",
-        icon: "hourglass-outline",
-        title: `Waiting for ${otherFirstName}`,
-        message: `You’re checked in. They have until ${closingTime} to scan the code.`,
-      };
     case "checkInClosed":
       return {
-        title: `Check-in closed at ${closingTime}`,
+        title: `Check-in closed at ${formatTime(getCheckInWindow(plannedDate).closesAt, plannedDate.venue.timeZone)}`,
         message: "This date will be marked as missed, and no chat opens.",
-      };
-    case "checkedIn":
-      return {
-        tone: "success",
-        icon: "checkmark-circle-outline",
-        title: "You’re both here",
-        message: "Enjoy yourselves. Photos clear and your chat opens after the date.",
       };
     case "noShowBySelf":
       return {
@@ -62,10 +38,8 @@ export function describeDatePhase({
     case "venueDeclined":
     case "venueCancelled":
     case "holdExpired":
-      return {
-        tone: "primary",
-        title: RELEASE_TITLES[phase],
-        message: "The table was released, at no cost to either of you.",
-      };
+      return { title: RELEASE_TITLES[phase], message: "It doesn’t count against either of you." };
+    default:
+      return null;
   }
 }
