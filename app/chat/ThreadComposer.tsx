@@ -10,6 +10,9 @@ import { useOutbox } from "./OutboxContext";
 import { useDraft } from "./useDraft";
 import { useOtherMember } from "./useOtherMember";
 
+// A longer name would wrap the placeholder on a small phone.
+const MAX_PLACEHOLDER_NAME_LENGTH = 10;
+
 interface ThreadComposerProps {
   conversation: Conversation;
   onQueued: () => void;
@@ -47,7 +50,7 @@ export function ThreadComposer({ conversation, onQueued }: ThreadComposerProps):
       value={draft}
       onChangeText={saveDraft}
       onSend={sendMessage}
-      placeholder={`Message ${firstName}`}
+      placeholder={firstName.length <= MAX_PLACEHOLDER_NAME_LENGTH ? `Message ${firstName}` : "Message"}
       errorMessage={
         body.length > MAX_MESSAGE_LENGTH
           ? `Too long to send: ${body.length} of ${MAX_MESSAGE_LENGTH} characters.`

@@ -23,7 +23,7 @@ export function MenuEditorSection({ section, venueCurrency }: MenuEditorSectionP
           {section.title}
         </AppText>
         <AppText variant="badge" color="textMuted" aria-hidden>
-          Sold out
+          Mark sold out
         </AppText>
       </Row>
       <ListGroup>

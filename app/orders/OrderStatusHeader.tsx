@@ -18,14 +18,14 @@ const STATUS_CONTENT: Record<OrderStatus, { icon: IconName; title: string; messa
   pending: {
     icon: "hourglass-outline",
     title: "Confirming your payment",
-    message: "Your order goes to the staff as soon as it’s confirmed.",
+    message: "This can take a minute. The staff get your order as soon as it’s confirmed.",
   },
   paid: { icon: "wine", title: "It’s on its way", message: "You’ve paid, and the staff have your order." },
   served: { icon: "checkmark", title: "Served. Enjoy!", message: "This order is paid in full." },
   failed: {
     icon: "card-outline",
     title: "The payment didn’t go through",
-    message: "Nothing was ordered, and you haven’t been charged.",
+    message: "Nothing was ordered or charged.",
   },
   refunded: {
     icon: "arrow-undo",

@@ -23,7 +23,7 @@ import { useMenu } from "./useMenu";
 const NOT_OPEN_TEXT = { title: "Ordering isn’t open yet", message: "The menu opens once you’ve both checked in." };
 const CLOSED_TEXT = {
   title: "Ordering has closed",
-  message: "If you’re still at the table and would like something more, just ask the staff.",
+  message: "Still at the table? Just ask the staff.",
 };
 
 export function TableMenuScreen({ route }: ScreenProps<"TableMenu">): ReactElement {

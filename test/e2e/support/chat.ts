@@ -26,7 +26,7 @@ export async function openChat(page: Page, otherFirstName: string) {
 }
 
 export async function sendChatMessage(page: Page, body: string) {
-  await page.getByRole("textbox", { name: /^Message / }).fill(body);
+  await page.getByRole("textbox", { name: /^Message/ }).fill(body);
   await tapButton(page, "Send");
 }
 
