@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 
-import { type BrowserContext, expect, type Page, test as baseTest } from "@playwright/test";
+import { expect, type Page, test as baseTest } from "@playwright/test";
 import { deleteApp } from "firebase-admin/app";
 
 import { DEV_PROJECT_ID } from "@/dev/emulators";
@@ -15,6 +15,16 @@ import { PHONE_VIEWPORT } from "./captureScreen";
 
 // Chromium logs every refused action and every request made offline, and Firestore logs a lost connection.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection|Could not reach Cloud Firestore backend/;
+
+const UNSUBSCRIBE_TIME_MS = 400;
+
+/** Signs out first: the Firestore emulator reruns the queries of a closed page on every write unless it unsubscribed. */
+async function closeApp(page: Page) {
+  await page.evaluate(() => window.dispatchEvent(new Event("signout")));
+  await page.getByText("Continue with email").waitFor({ state: "attached" });
+  await page.waitForTimeout(UNSUBSCRIBE_TIME_MS);
+  await page.context().close();
+}
 
 interface Fixtures {
   /** The emulator project that the app uses, with a clock that stands at the start of the test. */
@@ -36,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   openApp: async ({ browser }, provideFixture) => {
-    const contexts: BrowserContext[] = [];
+    const pages: Page[] = [];
     const consoleErrors: string[] = [];
 
     await provideFixture(async (userId) => {
@@ -46,8 +56,8 @@ export const test = baseTest.extend<Fixtures>({
         timezoneId: "Europe/London",
         reducedMotion: "reduce",
       });
-      contexts.push(context);
       const page = await context.newPage();
+      pages.push(page);
       page.on("pageerror", (error) => consoleErrors.push(error.stack ?? error.message));
       page.on("console", (message) => {
         if (message.type() === "error" && !NETWORK_LOG_PATTERN.test(message.text())) {
@@ -58,7 +68,7 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pages.map(closeApp));
     expect(consoleErrors).toEqual([]);
   },
 });
