@@ -37,7 +37,7 @@ export const profileSchema = object({
       excludeEmptyString: true,
     }),
   gender: string().required().oneOf(GENDERS),
-  seeking: array(string().required().oneOf(GENDERS)).required().min(1).test(UNIQUE_ITEMS_TEST),
+  seeking: array(string().required().oneOf(GENDERS)).required().min(1).max(GENDERS.length).test(UNIQUE_ITEMS_TEST),
   ageMin: preferredAgeSchema.min(MINIMUM_AGE, AGE_RANGE_MESSAGE),
   ageMax: preferredAgeSchema.min(ref("ageMin"), "The oldest age can’t be below the youngest."),
   cityId: number().required().integer().positive(),

@@ -26,6 +26,6 @@ export function AuthHeading({ illustration, title, message }: AuthHeadingProps):
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: -spacing.lg, marginBottom: spacing.sm },
+  heading: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   illustration: { alignItems: "center" },
 });

@@ -36,7 +36,7 @@ export function BirthDateScreen(): ReactElement {
       <AuthHeading
         illustration={<BirthdayCakeIllustration />}
         title="When were you born?"
-        message="Other members only ever see your age."
+        message="Others only ever see your age."
       />
       <Controller
         control={control}

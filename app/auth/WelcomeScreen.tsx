@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
               Meet first. Message after.
             </AppText>
             <AppText color="textMuted" align="center">
-              We introduce you and book the table.
+              We introduce you and book&nbsp;the&nbsp;table.
             </AppText>
           </Column>
           <Column>

@@ -34,7 +34,7 @@ export function PhotosStep({ onCompleted }: PhotosStepProps): ReactElement {
       footer={
         <FooterAction
           label="Finish"
-          hint={photoEditor.isAdding ? "Adding your photo…" : "Photos are optional. You can add them later."}
+          hint={photoEditor.isAdding ? "Adding your photo…" : "Optional. You can add photos later."}
           onPress={() => completeOnboarding.runAction(getValues(), { onSuccess: handleCompleted })}
           isDisabled={photoEditor.isAdding}
           isPending={completeOnboarding.isPending}

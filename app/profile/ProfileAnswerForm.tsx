@@ -4,7 +4,6 @@ import { FormProvider } from "react-hook-form";
 import { FooterAction } from "@/components/FooterAction";
 import { StackHeader } from "@/components/StackHeader";
 import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
-import { useShowToast } from "@/contexts/ToastContext";
 import type { Profile } from "@/domain/models/profile";
 import { useAction } from "@/hooks/useAction";
 
@@ -18,17 +17,13 @@ interface ProfileAnswerFormProps {
 }
 
 export function ProfileAnswerForm({ profile, questionName }: ProfileAnswerFormProps): ReactElement {
-  const showToast = useShowToast();
   const form = useProfileForm(profileFormSchema.cast(profile, { stripUnknown: true }));
   const updateProfile = useAction("updateProfile");
   const [isSaved, setIsSaved] = useState(false);
 
-  function handleSaved(): void {
-    showToast("Your profile is updated.");
-    setIsSaved(true);
-  }
-
-  const submitForm = form.handleSubmit((values) => updateProfile.runAction(values, { onSuccess: handleSaved }));
+  const submitForm = form.handleSubmit((values) =>
+    updateProfile.runAction(values, { onSuccess: () => setIsSaved(true) }),
+  );
 
   return (
     <FormProvider {...form}>

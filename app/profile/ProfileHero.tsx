@@ -21,14 +21,15 @@ interface ProfileHeroProps {
 
 export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): ReactElement {
   const width = useWindowDimensions().width - 2 * spacing.screen;
+  const height = width / PHOTO_ASPECT_RATIO;
   const hasPhotos = summary.photos.length > 0;
 
   return (
     <View style={styles.card}>
       {hasPhotos ? (
-        <PhotoPager summary={summary} showsOriginal={showsOriginal} width={width} height={width / PHOTO_ASPECT_RATIO} />
+        <PhotoPager summary={summary} showsOriginal={showsOriginal} width={width} height={height} />
       ) : (
-        <View style={styles.placeholder}>
+        <View style={{ height }}>
           <SilhouetteIllustration />
         </View>
       )}
@@ -40,7 +41,7 @@ export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): React
       )}
       <LinearGradient
         colors={[colors.transparent, colors.scrim, colors.surface]}
-        locations={[0, 0.5, 1]}
+        locations={[0, 0.65, 1]}
         style={styles.caption}
       >
         <AppText variant="title" role="heading">
@@ -54,7 +55,6 @@ export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): React
 
 const styles = StyleSheet.create({
   card: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
-  placeholder: { height: 300 },
   photoStatus: {
     position: "absolute",
     top: spacing.md,
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     padding: spacing.screen,
-    paddingTop: spacing.xxxl,
+    paddingTop: 2 * spacing.xxxl,
     pointerEvents: "none",
   },
 });

@@ -16,8 +16,6 @@ import { PhotoOptionsSheet } from "./PhotoOptionsSheet";
 import { PhotoTile } from "./PhotoTile";
 import type { PhotoEditorState } from "./usePhotoEditor";
 
-const GRID_HEIGHT = 272;
-
 /** The member's three photos. Each change is saved at once. */
 export function PhotoEditor({ photosQuery, addPhoto, isAdding, addError }: PhotoEditorState): ReactElement {
   const isOnline = useIsOnline();
@@ -38,7 +36,9 @@ export function PhotoEditor({ photosQuery, addPhoto, isAdding, addError }: Photo
 
   const skeleton = (
     <LoadingRegion>
-      <Skeleton height={GRID_HEIGHT} radius="card" />
+      <View style={styles.grid}>
+        <Skeleton height="100%" radius="card" />
+      </View>
     </LoadingRegion>
   );
 
@@ -64,6 +64,6 @@ export function PhotoEditor({ photosQuery, addPhoto, isAdding, addError }: Photo
 }
 
 const styles = StyleSheet.create({
-  grid: { height: GRID_HEIGHT, flexDirection: "row", gap: spacing.sm },
+  grid: { aspectRatio: 9 / 7, flexDirection: "row", gap: spacing.sm },
   firstColumn: { flex: 2 },
 });

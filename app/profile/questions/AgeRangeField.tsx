@@ -53,5 +53,5 @@ export function AgeRangeField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: spacing.xl },
+  summary: { paddingTop: spacing.xxxl },
 });

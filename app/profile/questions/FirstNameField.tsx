@@ -18,7 +18,7 @@ export function FirstNameField(): ReactElement {
       control={control}
       name="firstName"
       label="First name"
-      hint="It’s shown on your introductions and your bookings."
+      hint="Your tables are booked under this name too."
       autoComplete="given-name"
       autoCapitalize="words"
       autoCorrect={false}

@@ -4,10 +4,10 @@ import { useController } from "react-hook-form";
 import { Column } from "@/components/Column";
 import { SEEKING_LABELS } from "@/domain/optionLabels";
 import { GENDERS } from "@/domain/options";
+import { toggleItem } from "@/domain/toggleItem";
 
 import { OptionCard } from "./OptionCard";
 import type { ProfileFormValues } from "./profileForm";
-import { toggleItem } from "@/domain/toggleItem";
 
 export function SeekingField(): ReactElement {
   const { field } = useController<ProfileFormValues, "seeking">({ name: "seeking" });

@@ -4,7 +4,6 @@ import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Row";
 import { TRAIT_LABELS } from "@/domain/optionLabels";
 import type { Trait } from "@/domain/options";
-
 import { toggleItem } from "@/domain/toggleItem";
 
 interface TraitChipsProps {

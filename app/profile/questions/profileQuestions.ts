@@ -40,7 +40,7 @@ interface ProfileQuestion {
 export const PROFILE_QUESTIONS: Record<QuestionName, ProfileQuestion> = {
   firstName: {
     title: "What should we call you?",
-    companionText: "Hello, I’m your companion. I make the introductions here.",
+    companionText: "A first name is all I need. It’s how I’ll introduce you.",
     Field: FirstNameField,
     fieldNames: ["firstName"],
   },

@@ -6,8 +6,10 @@ const MAX_INPUT_PIXEL_COUNT = 25_000_000;
 // JPEG and PNG. The check precedes sharp, which would also parse SVG and HEIC.
 const ALLOWED_FILE_SIGNATURES = ["ffd8ff", "89504e47"];
 
-const DOWNSAMPLED_SIZE = { width: 10, height: 12 };
-const BLURRED_SIZE = { width: 50, height: 60 };
+// The default Lanczos kernel sharpens edges, which would show as a grid in the blurred copy.
+const DOWNSAMPLE_OPTIONS = { width: 10, height: 12, kernel: "mitchell" } as const;
+const THUMBNAIL_OPTIONS = { width: 50, height: 60, kernel: "mitchell" } as const;
+const ANTI_ALIASING_SIGMA = 1.5;
 const BLUR_SIGMA = 2;
 
 interface PhotoVariants {
@@ -43,12 +45,17 @@ async function normalizePhoto(inputBuffer: Buffer): Promise<Buffer> {
 
 async function blurPhoto(originalBuffer: Buffer): Promise<string> {
   const { default: sharp } = await import("sharp");
+  const thumbnailBuffer = await sharp(originalBuffer)
+    .resize(THUMBNAIL_OPTIONS)
+    .blur(ANTI_ALIASING_SIGMA)
+    .png()
+    .toBuffer();
   // A pipeline applies only its last resize, so the downsample that destroys the detail needs one of its own.
-  const downsampledBuffer = await sharp(originalBuffer).resize(DOWNSAMPLED_SIZE).png().toBuffer();
+  const downsampledBuffer = await sharp(thumbnailBuffer).resize(DOWNSAMPLE_OPTIONS).png().toBuffer();
   const blurredBuffer = await sharp(downsampledBuffer)
-    .resize(BLURRED_SIZE)
+    .resize(THUMBNAIL_OPTIONS)
     .blur(BLUR_SIGMA)
-    .jpeg({ quality: 90, chromaSubsampling: "4:4:4" })
+    .jpeg({ quality: 94, chromaSubsampling: "4:4:4" })
     .toBuffer();
   return `data:image/jpeg;base64,${blurredBuffer.toString("base64")}`;
 }

@@ -6,6 +6,7 @@ import { createKeyedHash } from "@/functions/src/core/createKeyedHash";
 import { requestSignInCode } from "@/functions/src/signIn/requestSignInCode";
 import { verifySignInCode } from "@/functions/src/signIn/verifySignInCode";
 import { getDocument, listDocuments } from "@/test/support/documents";
+import { listOutcomes } from "@/test/support/listOutcomes";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
 import { START_TIME_MS } from "@/test/support/startTime";
 
@@ -238,9 +239,9 @@ describe("verifySignInCode", () => {
   it("accepts one of two parallel uses of a code", async () => {
     const code = await requestCode();
 
-    const results = await Promise.allSettled([verifyCode(code), verifyCode(code)]);
+    const outcomes = await listOutcomes([verifyCode(code), verifyCode(code)]);
 
-    expect(results.map(({ status }) => status).sort()).toEqual(["fulfilled", "rejected"]);
+    expect(outcomes).toEqual(["fulfilled", "signInCodeExpired"]);
   });
 
   it("reports the remaining attempts after a wrong code", async () => {
