@@ -19,6 +19,7 @@ import type { TableCode } from "./models/tableCode";
 import type { Usage } from "./models/usage";
 import type { User } from "./models/user";
 import type { Venue } from "./models/venue";
+import type { VenueCell } from "./models/venueCell";
 
 /** The document type of each Firestore collection. Every collection is top-level. */
 export interface Documents {
@@ -58,6 +59,7 @@ export interface Documents {
   tableCodes: TableCode;
   usage: Usage;
   users: User;
+  venueCells: VenueCell;
   venues: Venue;
   visualRefs: VisualRef;
 }

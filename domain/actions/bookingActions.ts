@@ -58,7 +58,7 @@ export interface BookingOutputs {
     /** True if the area has more venues than one call counts. */
     isLowerBound: boolean;
   };
-  /** A page has a read budget, so it can be short or empty. Only a null `nextCursor` marks the end. */
+  /** Nearest first. A page has a read budget, so it can be short or empty. Only a null `nextCursor` marks the end. */
   listAvailableSlots: { venues: VenueAvailability[]; nextCursor: string | null };
   holdSlot: { dateId: string };
 }

@@ -7,6 +7,7 @@ import type { User } from "@/domain/models/user";
 import type { Venue } from "@/domain/models/venue";
 import { buildProfileSummary } from "@/domain/profileSummary";
 import { DAY_MS } from "@/domain/time";
+import { updateVenueIndex } from "@/functions/src/booking/updateVenueIndex";
 import { updateCandidateIndex } from "@/functions/src/matches/updateCandidateIndex";
 
 import { buildProfile, buildUser, buildVenue } from "../builders/accounts";
@@ -56,7 +57,10 @@ export async function createMember(
 export async function createVenue(server: TestServer, overrides: Partial<Venue> = {}): Promise<Venue> {
   const venue = buildVenue(randomUUID(), randomUUID(), { ...server.city, ...overrides });
   await createUser(server, { id: venue.ownerId, role: "venue", requestedRole: "venue", venueId: venue.id });
-  await server.getCollection("venues").doc(venue.id).set(venue);
-  await server.getCollection("submissions").doc(venue.id).set(buildVenueSubmission(venue));
+  await server.firestore.runTransaction(async (transaction) => {
+    transaction.set(server.getCollection("venues").doc(venue.id), venue);
+    transaction.set(server.getCollection("submissions").doc(venue.id), buildVenueSubmission(venue));
+    updateVenueIndex(server, transaction, venue);
+  });
   return venue;
 }

@@ -4,9 +4,10 @@ import type { Coordinates } from "../../../domain/geo";
 import type { TimeWindow } from "../../../domain/models/dateRequest";
 import { getBookableRange, hasValidDuration, isWindowBookable } from "../../../domain/requestRules";
 import type { ActionContext } from "../core/context";
-import { listData, requireData } from "../core/documents";
+import { requireData } from "../core/documents";
 import { readMemberRequest } from "../requests/requestDocuments";
-import { buildNearbyVenuesQuery, buildOpenSlotsQuery, isInSearchRadius } from "./availabilityQueries";
+import { buildOpenSlotsQuery } from "./availabilityQueries";
+import { listNearbyVenues } from "./listNearbyVenues";
 
 /** The most values that a Firestore `in` filter accepts. */
 const VENUE_BATCH_SIZE = 30;
@@ -42,17 +43,8 @@ export async function countAvailableSlots(
   if (!windows.every(hasValidDuration)) {
     throw new ActionError("windowDurationInvalid", `Invalid windows=${JSON.stringify(windows)}`);
   }
-  const center = await getSearchCenter(context, requestId);
-  // The extra document tells whether any venue is left out.
-  const venues = listData(
-    await buildNearbyVenuesQuery(context, center)
-      .limit(MAX_VENUE_COUNT + 1)
-      .get(),
-  );
-  const venueIds = venues
-    .slice(0, MAX_VENUE_COUNT)
-    .filter((venue) => isInSearchRadius(venue, center))
-    .map(({ id }) => id);
+  const venues = await listNearbyVenues(context, await getSearchCenter(context, requestId));
+  const venueIds = venues.slice(0, MAX_VENUE_COUNT).map(({ id }) => id);
 
   const counts = await Promise.all(windows.map((window) => countWindowSlots(context, venueIds, window)));
   return { counts, isLowerBound: venues.length > MAX_VENUE_COUNT };

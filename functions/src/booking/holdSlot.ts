@@ -8,10 +8,11 @@ import { isStartTimeBookable } from "../../../domain/requestRules";
 import type { ActionContext } from "../core/context";
 import { listData } from "../core/documents";
 import { getMemberRequest, readMemberRequest, requireAcceptedWindow } from "../requests/requestDocuments";
-import { buildConcurrentDatesQuery, isInSearchRadius } from "./availabilityQueries";
+import { buildConcurrentDatesQuery } from "./availabilityQueries";
 import { createHold, type OpenSlot } from "./createHold";
 import { getDate } from "./dateDocuments";
 import { expireHold } from "./expireHold";
+import { isInSearchRadius } from "./listNearbyVenues";
 
 type Input = ActionInput<"holdSlot">;
 

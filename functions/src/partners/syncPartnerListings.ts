@@ -1,5 +1,7 @@
 import type { DocumentData, Query, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
 
+import type { Venue } from "../../../domain/models/venue";
+import { updateVenueIndex } from "../booking/updateVenueIndex";
 import type { ServerContext } from "../core/context";
 
 const PAGE_SIZE = 50;
@@ -31,6 +33,9 @@ function syncVenueOrCoach(context: ServerContext, userId: string): Promise<boole
     if (listing.exists) {
       const isListed = listing.get("reviewStatus") === "approved" && user?.status === "active";
       transaction.update(listingRef, { isListed });
+      if (user?.venueId != null) {
+        updateVenueIndex(context, transaction, { ...(listing.data() as Venue), isListed });
+      }
     }
     return user?.status === "deleting";
   });

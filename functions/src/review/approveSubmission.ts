@@ -6,6 +6,7 @@ import type { Submission } from "../../../domain/models/review";
 import type { User } from "../../../domain/models/user";
 import type { ListingState } from "../../../domain/models/venue";
 import { applyStatusEffects } from "../account/applyStatusEffects";
+import { updateVenueIndex } from "../booking/updateVenueIndex";
 import type { ActionContext } from "../core/context";
 import { requireData } from "../core/documents";
 import { createNotifications } from "../notifications/createNotifications";
@@ -24,9 +25,14 @@ async function publishContent(
   const state: ListingState = { reviewStatus: "approved", rejectReason: null, isListed: owner.status === "active" };
 
   switch (kind) {
-    case "venue":
-      transaction.update(context.getCollection("venues").doc(id), { ...content, ...state, cellId: getCellId(content) });
+    case "venue": {
+      const venueRef = context.getCollection("venues").doc(id);
+      const previousVenue = requireData(await transaction.get(venueRef));
+      const venue = { ...previousVenue, ...content, ...state, cellId: getCellId(content) };
+      transaction.set(venueRef, venue);
+      updateVenueIndex(context, transaction, venue, previousVenue.cellId);
       return;
+    }
     case "coach":
       transaction.update(context.getCollection("coaches").doc(id), { ...content, ...state });
       // The coach's articles are updated after the commit. The deadline makes that step survive a crash.

@@ -1,6 +1,7 @@
 import { buildOpenSlot } from "@/domain/models/slot";
 import type { VenueTable } from "@/domain/models/venue";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/domain/time";
+import { updateVenueIndex } from "@/functions/src/booking/updateVenueIndex";
 import { buildVenue } from "@/test/builders/accounts";
 import { createMember } from "@/test/factories/accounts";
 import { countReads } from "@/test/support/countReads";
@@ -17,19 +18,23 @@ const WINDOWS = [0, 1, 2].map((dayIndex) => {
   return { start, end: start + 6 * HOUR_MS };
 });
 
-/** Gives each table one slot in the first window, `startIntervalMs` after the slot of the previous table. */
+/**
+ * Each venue is farther from the centre than the previous one. Each table has one slot in the first window,
+ * `startIntervalMs` after the slot of the previous table.
+ */
 async function createVenues({ venueCount = 1, tableCount = 1, startIntervalMs = 0 }): Promise<void> {
   const tables: VenueTable[] = Array.from({ length: tableCount }, (_, index) => ({ id: `t${index}`, name: "Table" }));
-  const batch = server.firestore.batch();
-  for (let venueIndex = 0; venueIndex < venueCount; venueIndex++) {
-    const venue = buildVenue(`venue-${venueIndex}`, "owner", { tables });
-    batch.set(server.getCollection("venues").doc(venue.id), venue);
-    for (const [tableIndex, table] of tables.entries()) {
-      const slot = buildOpenSlot(venue.id, table, WINDOW_START + tableIndex * startIntervalMs);
-      batch.set(server.getCollection("slots").doc(slot.id), slot);
+  await server.firestore.runTransaction(async (transaction) => {
+    for (let venueIndex = 0; venueIndex < venueCount; venueIndex++) {
+      const venue = buildVenue(`venue-${venueIndex}`, "owner", { tables, lat: server.city.lat + venueIndex / 2000 });
+      transaction.set(server.getCollection("venues").doc(venue.id), venue);
+      updateVenueIndex(server, transaction, venue);
+      for (const [tableIndex, table] of tables.entries()) {
+        const slot = buildOpenSlot(venue.id, table, WINDOW_START + tableIndex * startIntervalMs);
+        transaction.set(server.getCollection("slots").doc(slot.id), slot);
+      }
     }
-  }
-  await batch.commit();
+  });
 }
 
 let userId: string;
@@ -57,15 +62,24 @@ describe("listAvailableSlots in a large city", () => {
     expect(await countReads(() => listPage(null))).toBeLessThanOrEqual(300);
   });
 
-  it("returns every venue once across its pages", async () => {
+  it("returns every venue once across its pages, nearest first", async () => {
     await createVenues({ venueCount: 33 });
 
     const firstPage = await listPage(null);
     const secondPage = await listPage(firstPage.nextCursor);
 
     const venueIds = [...firstPage.venues, ...secondPage.venues].map(({ venue }) => venue.id);
-    expect(venueIds).toEqual(Array.from({ length: 33 }, (_, index) => `venue-${index}`).sort());
+    expect(venueIds).toEqual(Array.from({ length: 33 }, (_, index) => `venue-${index}`));
     expect(secondPage.nextCursor).toBeNull();
+  });
+
+  it("continues from a cursor whose venue has been unlisted", async () => {
+    await createVenues({ venueCount: 22 });
+    const { nextCursor } = await listPage(null);
+    const unlistedVenue = buildVenue("venue-20", "owner", { isListed: false });
+    await server.firestore.runTransaction(async (transaction) => updateVenueIndex(server, transaction, unlistedVenue));
+
+    expect(await listPage(nextCursor)).toMatchObject({ venues: [{ venue: { id: "venue-21" } }] });
   });
 });
 
