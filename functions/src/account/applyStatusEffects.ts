@@ -1,3 +1,6 @@
+import type { Query } from "firebase-admin/firestore";
+
+import type { Participants } from "../../../domain/models/pair";
 import type { User } from "../../../domain/models/user";
 import { getOtherUserId } from "../../../domain/participants";
 import { releaseBooking } from "../booking/releaseBooking";
@@ -6,16 +9,22 @@ import { readPages } from "../core/readPages";
 import { endPairActivity } from "../pairs/endPairActivity";
 import { restoreConversation } from "../pairs/restoreConversation";
 import { syncPartnerListings } from "../partners/syncPartnerListings";
+import { buildLiveRequestsQuery } from "../requests/requestDocuments";
 import { removeFirstName } from "./removeFirstName";
 import { syncProfileVisibility } from "./syncProfileVisibility";
 
+/** Visits only the pairs with a live request or a conversation, since a member has a pair for every introduction. */
 async function syncPairs(context: ServerContext, user: User): Promise<void> {
   const syncPair = user.status === "active" ? restoreConversation : endPairActivity;
+  const queries: Query<Participants, Participants>[] = [
+    buildLiveRequestsQuery(context, user.id),
+    context.getCollection("conversations").where("memberIds", "array-contains", user.id),
+  ];
 
-  for await (const page of readPages(context.getCollection("pairs").where("memberIds", "array-contains", user.id))) {
-    for (const pair of page.map((snapshot) => snapshot.data())) {
-      if (pair.liveRequestId !== null || pair.conversationId !== null) {
-        await syncPair(context, user.id, getOtherUserId(pair, user.id));
+  for (const query of queries) {
+    for await (const page of readPages(query)) {
+      for (const snapshot of page) {
+        await syncPair(context, user.id, getOtherUserId(snapshot.data(), user.id));
       }
     }
   }

@@ -1,7 +1,8 @@
 import { MAX_ERASURE_DELAY_MS } from "../../../domain/deletion";
 import { DAY_MS } from "../../../domain/time";
 import type { ServerContext } from "../core/context";
-import { processDueDocuments, type JobResult } from "../core/processDueDocuments";
+import { type JobResult, processDueDocuments } from "../core/processDueDocuments";
+import { processMemberDeadlines } from "../requests/processMemberDeadlines";
 import { eraseUserData } from "../userData/eraseUserData";
 import { applyStatusEffects } from "./applyStatusEffects";
 
@@ -24,6 +25,8 @@ async function eraseAccount(context: ServerContext, userId: string): Promise<voi
     return;
   }
   await applyStatusEffects(context, userId);
+  // A date that ends after the erasure would write to documents that no longer exist.
+  await processMemberDeadlines(context, userId);
   await eraseUserData(context, user);
 }
 

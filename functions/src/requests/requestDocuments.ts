@@ -1,4 +1,4 @@
-import type { Transaction } from "firebase-admin/firestore";
+import type { Query, Transaction } from "firebase-admin/firestore";
 
 import { ActionError } from "../../../domain/ActionError";
 import type { DateRequest, TimeWindow } from "../../../domain/models/dateRequest";
@@ -6,6 +6,10 @@ import { getEffectiveRequestStatus } from "../../../domain/requestRules";
 import type { EpochMs } from "../../../domain/time";
 import type { ActionContext, ServerContext } from "../core/context";
 import { requireData } from "../core/documents";
+
+export function buildLiveRequestsQuery(context: ServerContext, userId: string): Query<DateRequest, DateRequest> {
+  return context.getCollection("dateRequests").where("memberIds", "array-contains", userId).where("isLive", "==", true);
+}
 
 export async function getRequest(
   context: ServerContext,
