@@ -7,9 +7,8 @@ export function parseInput<Schema extends AnySchema>(schema: Schema, input: unkn
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
-    if (ValidationError.isError(error)) {
-      throw new ActionError("invalidInput", `Invalid input: path=${String(error.path)}, rule=${String(error.type)}`);
-    }
-    throw error;
+    // yup throws a TypeError for some malformed input, such as a key named `constructor` or an object to be trimmed.
+    const cause = ValidationError.isError(error) ? `path=${String(error.path)}, rule=${String(error.type)}` : error;
+    throw new ActionError("invalidInput", `Invalid input: ${String(cause)}`);
   }
 }
