@@ -5,6 +5,7 @@ import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
 
 import { AppText } from "./AppText";
+import { Flicker } from "./Flicker";
 import { CompanionIllustration } from "./illustrations/CompanionIllustration";
 
 const CHARACTER_SIZE = 52;
@@ -12,17 +13,21 @@ const CHARACTER_SIZE = 52;
 interface CompanionBubbleProps {
   text: string;
   hasCharacter?: boolean;
+  /** Animates the character while a model call is pending. */
+  isFlickering?: boolean;
 }
 
 /** A short line spoken by the companion. */
-export function CompanionBubble({ text, hasCharacter = true }: CompanionBubbleProps): ReactElement {
+export function CompanionBubble({
+  text,
+  hasCharacter = true,
+  isFlickering = false,
+}: CompanionBubbleProps): ReactElement {
+  const character = <CompanionIllustration size={CHARACTER_SIZE} />;
+
   return (
     <View style={styles.row}>
-      {hasCharacter && (
-        <View>
-          <CompanionIllustration size={CHARACTER_SIZE} />
-        </View>
-      )}
+      {hasCharacter && <View>{isFlickering ? <Flicker>{character}</Flicker> : character}</View>}
       <View style={styles.bubble}>
         <AppText variant="companion">{text}</AppText>
       </View>

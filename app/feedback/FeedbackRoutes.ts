@@ -1,4 +1,5 @@
 export interface FeedbackRoutes {
   Feedback: { dateId: string };
+  PhotoReveal: { dateId: string };
   PreferenceMemory: undefined;
 }

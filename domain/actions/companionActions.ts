@@ -29,6 +29,8 @@ export const companionActions = {
   },
 } satisfies ActionDefinitions;
 
-export interface CompanionOutputs {}
+export interface CompanionOutputs {
+  draftOpeners: { openers: string[] };
+}
 
 export type CompanionErrorReason = "dateNotLive" | "draftInProgress";

@@ -1,6 +1,6 @@
 import { array, boolean, type InferType, number, object, string } from "yup";
 
-import { MAX_RATING } from "../models/feedback";
+import { type Feedback, MAX_RATING } from "../models/feedback";
 import { MODEL_ACTION_TIMEOUT_MS } from "../modelTimeouts";
 import { TRAITS } from "../preferenceMemory";
 import { MINUTE_MS } from "../time";
@@ -39,6 +39,8 @@ export const feedbackActions = {
   },
 } satisfies ActionDefinitions;
 
-export interface FeedbackOutputs {}
+export interface FeedbackOutputs {
+  submitFeedback: { feedback: Feedback };
+}
 
 export type FeedbackErrorReason = "feedbackNotOpen";

@@ -13,8 +13,6 @@ export interface Feedback {
   rating: number | null;
   again: boolean | null;
   notes: string;
-  /** The pair's conversation, if it was open once this feedback had been applied. */
-  conversationId: string | null;
   createdAt: EpochMs;
 }
 

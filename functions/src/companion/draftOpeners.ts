@@ -1,6 +1,6 @@
 import { array, object } from "yup";
 
-import type { ActionInput } from "../../../domain/actions";
+import type { ActionInput, ActionOutput } from "../../../domain/actions";
 import { getOpenerSetId, OPENER_COUNT } from "../../../domain/models/companion";
 import type { ActionContext } from "../core/context";
 import { getLimits } from "../quotas/quotas";
@@ -28,7 +28,7 @@ function parseOpeners(text: string): string[] {
 export async function draftOpeners(
   context: ActionContext,
   { dateId, draftId }: ActionInput<"draftOpeners">,
-): Promise<void> {
+): Promise<ActionOutput<"draftOpeners">> {
   const { userId } = context;
   const [member, { otherUserId, promptDate }, limits, previousSetSnapshot] = await Promise.all([
     getCallerPromptProfile(context),
@@ -38,7 +38,7 @@ export async function draftOpeners(
   ]);
   const previousSet = previousSetSnapshot.data();
   if (previousSet?.draftId === draftId) {
-    return;
+    return { openers: previousSet.openers };
   }
   const prompt = buildOpenersPrompt({ member, date: promptDate, previousOpeners: previousSet?.openers ?? [] });
 
@@ -47,6 +47,7 @@ export async function draftOpeners(
     const openers = await callModel(context, { ...prompt, modelTier: limits.modelTier }, parseOpeners);
     const createdAt = context.clock.getCurrentTimeMs();
     await commitOpenerUse(context, { userId, dateId, otherUserId, draftId, openers, createdAt });
+    return { openers };
   } catch (error) {
     await releaseOpenerUse(context, draftId);
     throw error;

@@ -4,8 +4,8 @@ import { getPairId } from "../../../domain/pairs";
 import { getOtherUserId } from "../../../domain/participants";
 import { MINUTE_MS } from "../../../domain/time";
 import type { ActionContext } from "../core/context";
-import { buildPromptProfile } from "./prompts/promptProfile";
 import type { PromptDate } from "./prompts/PromptDate";
+import { buildPromptProfile } from "./prompts/promptProfile";
 
 const LIVE_STATUSES: DateStatus[] = ["held", "confirmed", "checkedIn"];
 

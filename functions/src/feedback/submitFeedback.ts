@@ -1,7 +1,7 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { ActionError } from "../../../domain/ActionError";
-import type { ActionInput } from "../../../domain/actions";
+import type { ActionInput, ActionOutput } from "../../../domain/actions";
 import { acceptsFeedback, type Feedback, getFeedbackId } from "../../../domain/models/feedback";
 import { getOtherUserId } from "../../../domain/participants";
 import { inferRatingPreferences, mergePreferences } from "../../../domain/preferenceMemory";
@@ -15,13 +15,19 @@ import { updateMemoryFromNotes } from "./updateMemoryFromNotes";
 
 type Answers = Pick<Feedback, "dateId" | "met" | "rating" | "again" | "notes">;
 
-/** Returns false, and writes nothing, if the caller has already given feedback on the date. */
-async function createFeedback(context: ActionContext, transaction: Transaction, answers: Answers): Promise<boolean> {
+interface SaveResult {
+  feedback: Feedback;
+  /** False if the caller had already given feedback on the date, in which case nothing was written. */
+  isCreated: boolean;
+}
+
+async function saveFeedback(context: ActionContext, transaction: Transaction, answers: Answers): Promise<SaveResult> {
   const { userId } = context;
   const feedbackRef = context.getCollection("feedback").doc(getFeedbackId(answers.dateId, userId));
   const plannedDate = await getMemberDate(context, transaction, answers.dateId);
-  if ((await transaction.get(feedbackRef)).exists) {
-    return false;
+  const storedFeedback = (await transaction.get(feedbackRef)).data();
+  if (storedFeedback !== undefined) {
+    return { feedback: storedFeedback, isCreated: false };
   }
   if (!acceptsFeedback(plannedDate)) {
     throw new ActionError(
@@ -37,23 +43,28 @@ async function createFeedback(context: ActionContext, transaction: Transaction, 
   const otherSummary = (await transaction.get(summaries.doc(getOtherUserId(plannedDate, userId)))).data();
   const preferences = await getCallerPreferences(context, transaction);
 
-  const { conversationId } = applyMeetingAnswer(context, transaction, completion, answers.met);
-  transaction.create(feedbackRef, { ...answers, userId, conversationId, createdAt: context.clock.getCurrentTimeMs() });
+  const feedback: Feedback = { ...answers, userId, createdAt: context.clock.getCurrentTimeMs() };
+  applyMeetingAnswer(context, transaction, completion, answers.met);
+  transaction.create(feedbackRef, feedback);
   if (answers.met && otherSummary !== undefined) {
     const ratingPreferences = inferRatingPreferences(answers, ownSummary, otherSummary);
     saveCallerPreferences(context, transaction, mergePreferences(preferences, ratingPreferences));
   }
-  return true;
+  return { feedback, isCreated: true };
 }
 
 /** Stores the caller's feedback, completes the date and updates their preference memory. The first submission stands. */
-export async function submitFeedback(context: ActionContext, input: ActionInput<"submitFeedback">): Promise<void> {
+export async function submitFeedback(
+  context: ActionContext,
+  input: ActionInput<"submitFeedback">,
+): Promise<ActionOutput<"submitFeedback">> {
   const answers = input.met ? input : { ...input, rating: null, again: null };
 
-  const isCreated = await context.firestore.runTransaction((transaction) =>
-    createFeedback(context, transaction, answers),
+  const { feedback, isCreated } = await context.firestore.runTransaction((transaction) =>
+    saveFeedback(context, transaction, answers),
   );
   if (isCreated && answers.met && answers.notes !== "") {
     await updateMemoryFromNotes(context, answers.notes);
   }
+  return { feedback };
 }

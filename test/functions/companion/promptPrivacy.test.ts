@@ -1,5 +1,5 @@
-import { generateMatchReason } from "@/functions/src/companion/generateMatchReason";
 import type { Prompt } from "@/functions/src/adapters/LanguageModel";
+import { generateMatchReason } from "@/functions/src/companion/generateMatchReason";
 import { createMember } from "@/test/factories/accounts";
 import { draftOpeners, sendCompanionMessage } from "@/test/factories/companion";
 import { createCheckedInDate } from "@/test/factories/dates";

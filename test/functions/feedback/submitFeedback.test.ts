@@ -9,16 +9,13 @@ import { setUpTestServer } from "@/test/support/setUpTestServer";
 const server = setUpTestServer();
 
 describe("submitFeedback", () => {
-  it("stores the answers with the pair's conversation", async () => {
-    const { senderId, dateId, conversationId } = await createCompletedDate(server);
+  it("stores the answers", async () => {
+    const { senderId, dateId } = await createCompletedDate(server);
     const answers = { met: true, rating: 4, again: false, notes: "Good company" };
 
     await submitFeedback(server, senderId, dateId, answers);
 
-    expect(await getDocument(server, "feedback", getFeedbackId(dateId, senderId))).toMatchObject({
-      ...answers,
-      conversationId,
-    });
+    expect(await getDocument(server, "feedback", getFeedbackId(dateId, senderId))).toMatchObject(answers);
   });
 
   it("completes a checked-in date", async () => {
