@@ -61,7 +61,12 @@ export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactEle
       >
         <DateTicket {...view} />
         <ArrivalNotices {...view} />
-        {ending && <EmptyState illustration={<UnlitCandleIllustration />} {...ending} />}
+        {ending && (
+          // The text comes first, so that a small phone shows it without scrolling.
+          <EmptyState illustration={null} {...ending}>
+            <UnlitCandleIllustration />
+          </EmptyState>
+        )}
         {isPreparing && <DateShortcuts {...view} />}
         {isPreparing && <PreparationLinks {...view} />}
         {(phase === "checkedIn" || phase === "completed") && <FollowUpLinks {...view} />}

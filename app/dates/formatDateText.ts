@@ -1,3 +1,4 @@
+import { formatCount } from "@/domain/formatCount";
 import { formatRelativeDate, formatTime } from "@/domain/formatTime";
 import type { TimeWindow } from "@/domain/models/dateRequest";
 import type { Quota } from "@/domain/quota";
@@ -18,7 +19,7 @@ export function formatRemainingTime(remainingMs: number): string {
   if (remainingMs >= 2 * HOUR_MS) {
     return `${Math.floor(remainingMs / HOUR_MS)} hours`;
   }
-  return remainingMs <= MINUTE_MS ? "1 minute" : `${Math.ceil(remainingMs / MINUTE_MS)} minutes`;
+  return formatCount(Math.max(1, Math.ceil(remainingMs / MINUTE_MS)), "minute");
 }
 
 /** "2 of 3 requests left this week". Undefined while `quota` loads, and if it is unlimited. */
@@ -26,5 +27,5 @@ export function formatWeeklyQuota(quota: Quota | null, singularNoun: string): st
   if (quota?.limit == null || quota.remainingCount === null) {
     return undefined;
   }
-  return `${quota.remainingCount} of ${quota.limit} ${singularNoun}${quota.limit === 1 ? "" : "s"} left this week`;
+  return `${quota.remainingCount} of ${formatCount(quota.limit, singularNoun)} left this week`;
 }

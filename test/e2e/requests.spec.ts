@@ -87,6 +87,11 @@ test("a member sends a request, withdraws it and reaches the weekly limit", asyn
   await tapButton(page, "Ask again");
   await expectText(page, "That’s this week’s requests");
   await captureScreen(page, "request-form-limit");
+  await tapButton(page, "See Plus");
+  await expect(page.getByText("When could you meet Theo?")).toBeHidden();
+  await tapButton(page, "Back");
+  await addEveningWindow(page, getLondonTime(2, "19:00"));
+  await expectText(page, "7 tables free");
 });
 
 test("a member accepts a request and recovers from a table that was just taken", async ({ server, openApp }) => {

@@ -28,7 +28,7 @@ export function TicketGuests({ plannedDate, phase, userId, otherUserId, otherFir
       }
       style={styles.guests}
     >
-      <Row>
+      <Row isWrapping>
         <MemberAvatar userId={userId} showsOriginal />
         <View style={styles.overlappingAvatar}>
           <MemberAvatar userId={otherUserId} showsOriginal={showsOriginal} />

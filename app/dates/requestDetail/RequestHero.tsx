@@ -5,7 +5,7 @@ import { Svg } from "react-native-svg";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
-import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { Column } from "@/components/Column";
 import { Glow } from "@/components/illustrations/Glow";
 import { MemberAvatar } from "@/components/MemberAvatar";
@@ -18,18 +18,15 @@ import { getOtherUserId } from "@/domain/participants";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useDocument } from "@/hooks/useDocument";
 
-import type { PhaseBadge } from "../phaseBadges";
-
 const GLOW_SIZE = 240;
 
 interface RequestHeroProps {
   request: DateRequest;
   title: string;
   message: string;
-  badge: PhaseBadge;
 }
 
-export function RequestHero({ request, title, message, badge }: RequestHeroProps): ReactElement {
+export function RequestHero({ request, title, message }: RequestHeroProps): ReactElement {
   const navigation = useNavigation();
   const otherUserId = getOtherUserId(request, useSession().userId);
   const summary = getQueryData(useDocument("profileSummaries", otherUserId));
@@ -50,23 +47,22 @@ export function RequestHero({ request, title, message, badge }: RequestHeroProps
       <AppText color="textMuted" align="center">
         {message}
       </AppText>
-      <Row isWrapping style={styles.badges}>
-        <Badge {...badge} />
+      <Row isWrapping style={styles.details}>
         <Badge label={VENUE_TYPE_LABELS[request.venueType]} icon="storefront-outline" />
+        {summary !== null && (
+          <Chip
+            label={`About ${summary.firstName}, ${summary.age}`}
+            icon="person-outline"
+            onPress={() =>
+              navigation.navigate("MemberProfile", {
+                userId: otherUserId,
+                firstName: summary.firstName,
+                showsOriginal: false,
+              })
+            }
+          />
+        )}
       </Row>
-      {summary !== null && (
-        <Button
-          label={`About ${summary.firstName}, ${summary.age}`}
-          variant="text"
-          onPress={() =>
-            navigation.navigate("MemberProfile", {
-              userId: otherUserId,
-              firstName: summary.firstName,
-              showsOriginal: false,
-            })
-          }
-        />
-      )}
     </Column>
   );
 }
@@ -75,5 +71,5 @@ const styles = StyleSheet.create({
   hero: { paddingTop: spacing.xl },
   portrait: { alignItems: "center", justifyContent: "center", marginBottom: spacing.sm },
   glow: { position: "absolute", pointerEvents: "none" },
-  badges: { justifyContent: "center", marginTop: spacing.xs },
+  details: { justifyContent: "center" },
 });

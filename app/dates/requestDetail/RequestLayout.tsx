@@ -3,11 +3,9 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { Screen } from "@/components/Screen";
 import { useSession } from "@/contexts/SessionContext";
 import type { DateRequest } from "@/domain/models/dateRequest";
-import { getRequestPhase } from "@/domain/requestPhase";
 import type { EpochMs } from "@/domain/time";
 
 import { OtherMemberHeader } from "../OtherMemberHeader";
-import { REQUEST_PHASE_BADGES } from "../phaseBadges";
 import { describeRequestPhase } from "./describeRequestPhase";
 import { RequestHero } from "./RequestHero";
 
@@ -22,11 +20,10 @@ interface RequestLayoutProps extends RequestViewProps, PropsWithChildren {
 
 export function RequestLayout({ request, nowMs, footer, children }: RequestLayoutProps): ReactElement {
   const { userId } = useSession();
-  const badge = REQUEST_PHASE_BADGES[getRequestPhase(request, userId, nowMs)];
 
   return (
     <Screen header={<OtherMemberHeader title="Date request" participants={request} />} footer={footer}>
-      <RequestHero request={request} badge={badge} {...describeRequestPhase(request, userId, nowMs)} />
+      <RequestHero request={request} {...describeRequestPhase(request, userId, nowMs)} />
       {children}
     </Screen>
   );

@@ -16,7 +16,7 @@ export function describeRequestPhase(
 
   switch (getRequestPhase(request, userId, nowMs)) {
     case "received":
-      return { title: `${firstName} would like to meet you`, message: `You have ${remainingTime} to answer.` };
+      return { title: `${firstName} asked you out`, message: `You have ${remainingTime} to answer.` };
     case "sent":
       return { title: `Waiting for ${firstName}`, message: `They have ${remainingTime} to answer.` };
     case "needsTable":
