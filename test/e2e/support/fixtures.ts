@@ -1,5 +1,3 @@
-import { randomInt } from "node:crypto";
-
 import { expect, type Page, test as baseTest } from "@playwright/test";
 import { deleteApp } from "firebase-admin/app";
 
@@ -12,6 +10,7 @@ import { createSeedServer } from "@/dev/seed/createSeedServer";
 import type { TestServer } from "@/test/support/TestServer";
 
 import { PHONE_VIEWPORT } from "./captureScreen";
+import { reserveCoordinates } from "./reserveCoordinates";
 
 // Chromium logs every refused action and every request made offline, and Firestore logs a lost connection.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection|Could not reach Cloud Firestore backend/;
@@ -38,8 +37,8 @@ export const test = baseTest.extend<Fixtures>({
   server: async ({}, provideFixture) => {
     const app = initializeEmulatorApp(DEV_PROJECT_ID);
     const context = createServerContext(app, createDevDependencies());
-    // Tests share one database. Random coordinates keep each test's members and venues out of the others' range.
-    const city = { ...BRISTOL, lat: randomInt(-55, 45) + 0.5, lng: randomInt(-179, 179) + 0.5 };
+    // Tests share one database. Distinct coordinates keep each test's members and venues out of the others' range.
+    const city = { ...BRISTOL, ...reserveCoordinates() };
     await provideFixture(createSeedServer(context, city));
     await context.firestore.terminate();
     await deleteApp(app);
