@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { spacing } from "@/constants/layout";
+
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Column } from "./Column";
 import { Touchable } from "./Touchable";
-import { spacing } from "@/constants/layout";
 
 interface MediaCardProps extends PropsWithChildren {
   media: ReactNode;

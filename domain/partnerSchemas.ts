@@ -1,7 +1,7 @@
 import { array, type InferType, number, object, string, type StringSchema } from "yup";
 
 import { idSchema } from "./actions/actionDefinition";
-import { normalizeContact } from "./contact";
+import { MAX_CONTACT_LENGTH, normalizeContact } from "./contact";
 import { ARTICLE_TOPICS } from "./models/coach";
 import { CUISINES, VENUE_TYPES } from "./options";
 
@@ -24,6 +24,8 @@ export const ARTICLE_ID_PREFIX = "article-";
 
 export const articleIdSchema = idSchema.matches(new RegExp(`^${ARTICLE_ID_PREFIX}`));
 
+const INVALID_PHONE_MESSAGE = "Enter the number with its country code, like +44.";
+
 function createTextSchema(maxLength: number, requiredMessage: string): StringSchema<string> {
   return string().trim().required(requiredMessage).max(maxLength, `Use at most ${maxLength} characters.`);
 }
@@ -38,9 +40,10 @@ export const venueInputSchema = object({
   phone: string()
     .transform((input: unknown) => (typeof input === "string" ? (normalizeContact(input)?.value ?? input) : input))
     .defined()
+    .max(MAX_CONTACT_LENGTH, INVALID_PHONE_MESSAGE)
     .test(
       "phone",
-      "Enter the number with its country code, like +44.",
+      INVALID_PHONE_MESSAGE,
       (phone: unknown) => typeof phone === "string" && normalizeContact(phone)?.kind === "phone",
     ),
   cityId: number().required().integer(),

@@ -97,7 +97,7 @@ export function ArticleEditor({ articleId, submission, draft }: ArticleEditorPro
             <RejectReasonNotice rejectReason={submission?.rejectReason ?? null} />
             <ArticleFields bodySelectionProps={selectionProps} />
             <AppText variant="caption" color="textMuted" align="center">
-              Preview it to send. Drafts stay on this phone until you sign out.
+              Saved on this phone until you sign out.{"\n"}Send it from Preview.
             </AppText>
           </>
         ) : (

@@ -17,10 +17,10 @@ export const COACH_APPLICATION_STEPS: StepDefinition<CoachDetails>[] = [
     fieldNames: ["name", "headline"],
     Content: () => (
       <>
+        <CoachNameFields />
         <View style={styles.illustration}>
           <QuillIllustration />
         </View>
-        <CoachNameFields />
       </>
     ),
   },
@@ -48,5 +48,5 @@ export const COACH_APPLICATION_STEPS: StepDefinition<CoachDetails>[] = [
 ];
 
 const styles = StyleSheet.create({
-  illustration: { alignItems: "center" },
+  illustration: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
 });

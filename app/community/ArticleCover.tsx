@@ -38,7 +38,7 @@ export function ArticleCover({ topic, variant }: ArticleCoverProps): ReactElemen
 
 const styles = StyleSheet.create({
   banner: { width: "100%", aspectRatio: 2 },
-  backdrop: { width: "100%", aspectRatio: 2.6, overflow: "hidden", borderRadius: radii.card },
+  backdrop: { width: "100%", aspectRatio: 2.4, overflow: "hidden", borderRadius: radii.card },
   thumbnail: { width: 80, height: 80, overflow: "hidden", borderRadius: radii.tile },
   icon: { width: 60, height: 60, overflow: "hidden", borderRadius: radii.tile },
   tile: { width: "100%", aspectRatio: 1, overflow: "hidden", borderRadius: radii.tile },

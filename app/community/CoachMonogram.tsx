@@ -4,9 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { colors } from "@/constants/colors";
-import { radii, sizes } from "@/constants/layout";
+import { radii } from "@/constants/layout";
 
 const LIST_SIZE = 64;
+const PROFILE_SIZE = 80;
 
 interface CoachMonogramProps {
   name: string;
@@ -19,7 +20,7 @@ function getInitials(name: string): string {
 }
 
 export function CoachMonogram({ name, isLarge = false }: CoachMonogramProps): ReactElement {
-  const size = isLarge ? sizes.avatarLarge : LIST_SIZE;
+  const size = isLarge ? PROFILE_SIZE : LIST_SIZE;
 
   return (
     <LinearGradient
@@ -27,7 +28,7 @@ export function CoachMonogram({ name, isLarge = false }: CoachMonogramProps): Re
       colors={[colors.accent, colors.primary]}
       style={[styles.circle, { width: size, height: size }]}
     >
-      <AppText variant={isLarge ? "title" : "subheading"} color="textInverse" allowFontScaling={false}>
+      <AppText variant={isLarge ? "heading" : "subheading"} color="textInverse" allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
     </LinearGradient>

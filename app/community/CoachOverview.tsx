@@ -23,19 +23,19 @@ interface CoachOverviewProps {
 export function CoachOverview({ details }: CoachOverviewProps): ReactElement {
   return (
     <Column gap="lg">
-      <Column gap="sm" style={styles.header}>
+      <Column gap="sm">
         <ArticleCover topic={details.topics[0] ?? "firstDates"} variant="backdrop" />
         <View style={styles.monogram}>
           <CoachMonogram name={details.name} isLarge />
         </View>
-        <AppText variant="title" align="center" role="heading" style={styles.fullWidth}>
+        <AppText variant="title" role="heading">
           {details.name}
         </AppText>
-        <AppText variant="companion" color="textMuted" align="center" style={styles.fullWidth}>
+        <AppText variant="companion" color="textMuted">
           {details.headline}
         </AppText>
       </Column>
-      <Row isWrapping style={styles.topics}>
+      <Row isWrapping>
         {details.topics.map((topic) => (
           <Badge key={topic} label={TOPIC_LABELS[topic]} tone="accent" />
         ))}
@@ -49,13 +49,12 @@ export function CoachOverview({ details }: CoachOverviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: "center" },
   monogram: {
+    alignSelf: "flex-start",
     marginTop: -spacing.xxxl,
+    marginLeft: spacing.sm,
     padding: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.background,
   },
-  fullWidth: { alignSelf: "stretch" },
-  topics: { justifyContent: "center" },
 });

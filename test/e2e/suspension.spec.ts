@@ -62,6 +62,7 @@ test("a report ends in a suspension, which stops a signed-in session until it is
   await captureScreen(memberPage, "account-suspended");
 
   await tapButton(reviewerPage, "Suspended accounts");
+  await expectText(reviewerPage, "Lift suspension");
   await captureScreen(reviewerPage, "reviewer-suspended-accounts");
   await reviewerPage.getByRole("button", { name: "Lift suspension of Callum" }).first().click();
   await captureScreen(reviewerPage, "reviewer-lift-suspension");
@@ -75,6 +76,7 @@ test("revoking the reviewer role closes a console that is signed in", async ({ s
   const page = await openApp(reviewerId);
   await openTab(page, "Coaches");
   await openTab(page, "Rejected");
+  await expect(page.getByRole("progressbar")).toBeHidden();
   await captureScreen(page, "reviewer-queue-empty");
 
   await revokeReviewerRole(server, `${reviewerId}@example.com`);

@@ -4,9 +4,9 @@ import { expect, type Page } from "@playwright/test";
 
 import { getCityById } from "@/functions/src/profile/cities";
 
+import { createVenue } from "../factories/accounts";
 import { createAcceptedRequest } from "../factories/dates";
 import { approveSubmission, createApplicant, createPendingVenue, createReviewer } from "../factories/partners";
-import { createVenue } from "../factories/accounts";
 import { getDocument } from "../support/documents";
 import { runAction } from "../support/runAction";
 import { getLondonTime, holdTable } from "./support/booking";
@@ -66,6 +66,7 @@ test("a venue goes from application through rejection and approval to a booked t
     await captureScreen(venuePage, "venue-application-preview");
     await tapButton(venuePage, "Send application");
     await tapButton(venuePage, /^Your listing is in review/);
+    await expectText(venuePage, "Members can’t see it yet.");
     await captureScreen(venuePage, "listing-pending");
     await tapButton(venuePage, "Back");
   });
@@ -81,6 +82,7 @@ test("a venue goes from application through rejection and approval to a booked t
   await test.step("the reviewer rejects it", async () => {
     await captureScreen(reviewerPage, "reviewer-venue-queue");
     await openQueueItem(reviewerPage, "Venues", venueName);
+    await expectText(reviewerPage, "4 Fossgate");
     await captureScreen(reviewerPage, "reviewer-venue");
     await reviewerPage.getByRole("button", { name: `Suspend ${venueName}` }).scrollIntoViewIfNeeded();
     await captureScreen(reviewerPage, "reviewer-venue-position");

@@ -1,5 +1,6 @@
 import type { Submission } from "../../../domain/models/review";
 import type { ServerContext } from "../core/context";
+import { logError } from "../core/logError";
 import { createPhotoVariants } from "../photos/createPhotoVariants";
 import { getPhotoPath } from "../photos/getPhotoPath";
 
@@ -23,12 +24,19 @@ function listCoverPhotoIds(submission: Submission | null): string[] {
   return [submission.content.coverPhotoId, submission.approvedContent?.coverPhotoId].filter((id) => id != null);
 }
 
-/** Deletes the cover files that `previous` referred to and `next` does not. Call it once `next` is committed. */
+/**
+ * Deletes the cover files that `previous` referred to and `next` does not. `next` is already committed, so a failure
+ * is only logged; erasure deletes the venue's whole directory.
+ */
 export async function deleteUnusedCovers(
   context: ServerContext,
   { previous, next }: { previous: Submission | null; next: Submission },
 ): Promise<void> {
   const usedIds = listCoverPhotoIds(next);
   const unusedIds = listCoverPhotoIds(previous).filter((id) => !usedIds.includes(id));
-  await Promise.all(unusedIds.map((id) => context.blobStore.deleteFile(getCoverPath(next.id, id))));
+  try {
+    await Promise.all(unusedIds.map((id) => context.blobStore.deleteFile(getCoverPath(next.id, id))));
+  } catch (error) {
+    logError("Deletion of an unused venue cover", error);
+  }
 }
