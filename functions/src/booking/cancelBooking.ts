@@ -1,6 +1,6 @@
 import { ActionError } from "../../../domain/ActionError";
 import type { ActionInput } from "../../../domain/actions";
-import { isDateUpcoming } from "../../../domain/dateRules";
+import { hasCheckedIn, isDateUpcoming } from "../../../domain/dateRules";
 import type { ActionContext } from "../core/context";
 import { writeRelease } from "./bookingTransitions";
 import { getVenueDate, loadBooking } from "./dateDocuments";
@@ -15,6 +15,9 @@ export async function cancelBooking(context: ActionContext, { dateId }: ActionIn
     }
     if (!isDateUpcoming(plannedDate, nowMs)) {
       throw new ActionError("dateNotUpcoming", `dateId=${dateId} is not upcoming: status=${plannedDate.status}`);
+    }
+    if (plannedDate.memberIds.some((userId) => hasCheckedIn(plannedDate, userId))) {
+      throw new ActionError("dateNotUpcoming", `A member of dateId=${dateId} has checked in`);
     }
 
     writeRelease(context, transaction, await loadBooking(context, transaction, plannedDate), "venueCancelled");

@@ -61,13 +61,13 @@ function recordMeeting(context: ServerContext, transaction: Transaction, complet
   return pair;
 }
 
-/** Completes a checked-in date and returns the saved pair. `completedBy` is the member whose feedback caused it. */
+/** Completes a checked-in date. `completedBy` is the member whose feedback caused it. */
 export function completeDate(
   context: ServerContext,
   transaction: Transaction,
   completion: Completion,
   completedBy: string | null,
-): Pair {
+): void {
   const { plannedDate, request, activeUserIds } = completion;
   const notifiedUserIds = activeUserIds.filter((userId) => userId !== completedBy);
   const pair = recordMeeting(context, transaction, completion);
@@ -75,7 +75,6 @@ export function completeDate(
   transaction.update(context.getCollection("dates").doc(plannedDate.id), { status: "completed", deadlineAt: null });
   endRequest(context, transaction, { request, pair }, { status: "accepted", refundedUserIds: [] });
   createNotifications(context, transaction, notifiedUserIds, { type: "dateCompleted", targetId: plannedDate.id });
-  return { ...pair, liveRequestId: null };
 }
 
 /** Closes the conversation permanently and returns the saved pair. A deletion has already closed it. */
@@ -89,21 +88,15 @@ function denyMeeting(context: ServerContext, transaction: Transaction, completio
   return pair;
 }
 
-/**
- * Applies the `met` answer of the caller's feedback, and completes the date if it is still checked in.
- * The returned `conversationId` is null unless the pair's conversation is open.
- */
+/** Applies the `met` answer of the caller's feedback, and completes the date if it is still checked in. */
 export function applyMeetingAnswer(
   context: ActionContext,
   transaction: Transaction,
   completion: Completion,
   met: boolean,
-): { conversationId: string | null } {
-  let pair = met ? completion.pair : denyMeeting(context, transaction, completion);
+): void {
+  const pair = met ? completion.pair : denyMeeting(context, transaction, completion);
   if (completion.plannedDate.status === "checkedIn") {
-    pair = completeDate(context, transaction, { ...completion, pair }, context.userId);
+    completeDate(context, transaction, { ...completion, pair }, context.userId);
   }
-
-  const isOpen = isConversationAllowed(pair) && areBothMembersActive(completion);
-  return { conversationId: isOpen ? pair.conversationId : null };
 }

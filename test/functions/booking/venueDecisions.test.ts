@@ -3,6 +3,7 @@ import { expireHold } from "@/functions/src/booking/expireHold";
 import { releaseBooking } from "@/functions/src/booking/releaseBooking";
 import { processDeadlines } from "@/functions/src/deadlines/processDeadlines";
 import {
+  checkInMember,
   createAcceptedRequest,
   createCheckedInDate,
   createConfirmedDate,
@@ -111,6 +112,16 @@ describe("declineBooking", () => {
 });
 
 describe("cancelBooking", () => {
+  it("rejects once one guest has checked in", async () => {
+    const date = await createConfirmedDate(server);
+    server.clock.setTime(date.startAt);
+    await checkInMember(server, date, date.senderId);
+
+    const result = runAction(server, date.venue.ownerId, "cancelBooking", { dateId: date.dateId });
+
+    await expect(result).rejects.toMatchObject({ reason: "dateNotUpcoming" });
+  });
+
   it("rejects a checked-in date", async () => {
     const { venue, dateId } = await createCheckedInDate(server);
 
