@@ -3,6 +3,7 @@ import { array, mixed, object, type SchemaFieldDescription, string } from "yup";
 
 import { ActionError } from "@/domain/ActionError";
 import { ACTIONS } from "@/domain/actions";
+import { MAX_ORDER_LINE_COUNT } from "@/domain/actions/orderActions";
 import { parseInput } from "@/functions/src/core/parseInput";
 
 const ACTION_SCHEMAS = Object.entries(ACTIONS).map(([action, { schema }]) => ({ action, schema }));
@@ -72,5 +73,25 @@ describe.each(ACTION_SCHEMAS)("the schema of $action", ({ schema }) => {
     });
 
     fc.assert(property, { seed: 1, numRuns: 30 });
+  });
+});
+
+describe("parseInput", () => {
+  it.each([
+    ["a long array", { items: Array.from({ length: 1000 }, () => ({})) }],
+    ["many short arrays", { items: Array.from({ length: 40 }, () => Array.from({ length: 40 }, () => 0)) }],
+  ])("refuses %s before the schema casts it", (_description, input) => {
+    const { schema } = ACTIONS.payOrder;
+    const validateSync = jest.spyOn(schema, "validateSync");
+
+    expect(() => parseInput(schema, input)).toThrow("MAX_VALUE_COUNT=1000");
+    expect(validateSync).not.toHaveBeenCalled();
+  });
+
+  it("accepts the largest order", () => {
+    const items = Array.from({ length: MAX_ORDER_LINE_COUNT }, (_, index) => ({ menuItemId: `item-${index}`, qty: 1 }));
+    const input = { orderId: "order", dateId: "date", items, expectedTotalMinor: 750, paymentMethodId: "card" };
+
+    expect(parseInput(ACTIONS.payOrder.schema, input)).toEqual(input);
   });
 });
