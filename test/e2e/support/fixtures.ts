@@ -15,6 +15,9 @@ import { reserveCoordinates } from "./reserveCoordinates";
 // Chromium logs every refused action and every request made offline, and Firestore logs a lost connection.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection|Could not reach Cloud Firestore backend/;
 
+// Unlike a phone, react-native-web calls `onLayout` from a timer, when FlashList may have dropped that row.
+const STALE_LAYOUT_PATTERN = /^index out of bounds, not enough layouts/;
+
 const UNSUBSCRIBE_TIME_MS = 400;
 
 /** Signs out first: the Firestore emulator reruns the queries of a closed page on every write unless it unsubscribed. */
@@ -57,7 +60,11 @@ export const test = baseTest.extend<Fixtures>({
       });
       const page = await context.newPage();
       pages.push(page);
-      page.on("pageerror", (error) => consoleErrors.push(error.stack ?? error.message));
+      page.on("pageerror", (error) => {
+        if (!STALE_LAYOUT_PATTERN.test(error.message)) {
+          consoleErrors.push(error.stack ?? error.message);
+        }
+      });
       page.on("console", (message) => {
         if (message.type() === "error" && !NETWORK_LOG_PATTERN.test(message.text())) {
           consoleErrors.push(message.text());
