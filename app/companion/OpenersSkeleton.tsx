@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/Card";
-import { spacing } from "@/constants/layout";
 import { LoadingRegion } from "@/components/LoadingRegion";
 import { Skeleton } from "@/components/Skeleton";
+import { spacing } from "@/constants/layout";
 import { OPENER_COUNT } from "@/domain/models/companion";
 
 export function OpenersSkeleton(): ReactElement {

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Button } from "@/components/Button";
-import type { PlannedDate } from "@/domain/models/plannedDate";
 import { EmptyState } from "@/components/EmptyState";
 import { EmptyTableIllustration } from "@/components/illustrations/EmptyTableIllustration";
 import { QueryScreen } from "@/components/QueryScreen";
@@ -9,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { useSession } from "@/contexts/SessionContext";
 import type { FeedbackAnswers } from "@/domain/actions/feedbackActions";
 import { acceptsFeedback, type Feedback, getFeedbackId } from "@/domain/models/feedback";
+import type { PlannedDate } from "@/domain/models/plannedDate";
 import { getOtherFirstName } from "@/domain/participants";
 import { combineQueries } from "@/hooks/combineQueries";
 import { getQueryData } from "@/hooks/getQueryData";

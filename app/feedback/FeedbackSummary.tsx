@@ -4,16 +4,16 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { DateHeading } from "@/components/DateHeading";
-import { Screen } from "@/components/Screen";
-import type { PlannedDate } from "@/domain/models/plannedDate";
 import { Card } from "@/components/Card";
 import { CompanionBubble } from "@/components/CompanionBubble";
+import { DateHeading } from "@/components/DateHeading";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Row } from "@/components/Row";
+import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { type Feedback, MAX_RATING } from "@/domain/models/feedback";
+import type { PlannedDate } from "@/domain/models/plannedDate";
 
 import { RatingCandle } from "./RatingCandle";
 import { getRatingLabel, RATINGS } from "./ratingLabels";

@@ -13,8 +13,8 @@ import type { PlannedDate } from "@/domain/models/plannedDate";
 import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useQuery } from "@/hooks/useQuery";
-import { buildDateConversationQuery } from "@/services/queries/dateQueries";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
+import { buildDateConversationQuery } from "@/services/queries/dateQueries";
 
 import { OtherMemberHeader } from "../dates/OtherMemberHeader";
 import type { ScreenProps } from "../navigation/routes";

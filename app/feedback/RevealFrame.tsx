@@ -48,7 +48,7 @@ export function RevealFrame({ progress, accessibilityLabel, children }: RevealFr
 
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={{ width, height: width / ASPECT_RATIO }}>
-      <Animated.View style={[StyleSheet.absoluteFill, glowStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glowStyle]}>
         <Svg viewBox="0 0 100 100" width="100%" height="100%">
           <Glow cx={50} cy={50} r={50} />
         </Svg>
@@ -72,6 +72,8 @@ export function RevealFrame({ progress, accessibilityLabel, children }: RevealFr
 }
 
 const styles = StyleSheet.create({
+  // The offset lets the glow fade out before the scroll view clips it below the header.
+  glow: { top: "26%" },
   outline: { borderWidth: 1.5, borderColor: colors.primary },
   content: { flex: 1, margin: spacing.sm, marginBottom: 0, overflow: "hidden", backgroundColor: colors.surfaceRaised },
   sill: {
