@@ -49,9 +49,10 @@ export async function reportUser(
   { userId: targetUserId, reason, details }: ActionInput<"reportUser">,
 ): Promise<void> {
   const nowMs = context.clock.getCurrentTimeMs();
+  const profileRef = context.getCollection("profiles").doc(targetUserId);
   const pair = await requirePair(context, targetUserId);
   const [profile, photos, messages] = await Promise.all([
-    context.getCollection("profiles").doc(targetUserId).get().then(requireData),
+    profileRef.get().then(requireData),
     context.getCollection("photos").where("userId", "==", targetUserId).orderBy("order").get().then(listData),
     listRecentMessages(context, pair),
   ]);
@@ -70,4 +71,8 @@ export async function reportUser(
   });
   // The copies follow the report, so that erasure can find every one. A repeated call completes a failed copy.
   await Promise.all(photos.map((photo) => copyPhoto(context, photo, reportId)));
+  // An erasure that started meanwhile may have cleared the directory before the copies arrived.
+  if (!(await profileRef.get()).exists) {
+    await context.blobStore.deleteDirectory(`reports/${reportId}`);
+  }
 }

@@ -52,7 +52,7 @@ it("has a row and an input for every action", () => {
 
 it("detects the documents and files that an action changes", async () => {
   expect(await checkpoint.runAndRevert(() => callAction("owner", "removeProfilePhoto"))).toMatchObject({
-    writtenPaths: ["profileSummaries/owner", `photos/${inputs.removeProfilePhoto.photoId}`],
+    writtenPaths: [`photos/${inputs.removeProfilePhoto.photoId}`, "profileSummaries/owner"],
     changedFilePaths: [`users/owner/photos/${inputs.removeProfilePhoto.photoId}.jpg`],
   });
 });
