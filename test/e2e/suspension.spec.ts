@@ -18,9 +18,15 @@ import { openQueueItem } from "./support/reviewer";
 
 const REPORTED_TEXT = "You owe me a second date. I know where you work.";
 
-/** Maya reports Callum after their date, and he then unsends the message. Returns his user id. */
-async function createReportedMember(server: TestServer, details: string) {
-  const userId = await createMemberWithPhoto(server, 0, { firstName: "Callum", gender: "man" });
+/** The list of suspensions is shared by all tests, and a first name can hold only letters. */
+function createUniqueFirstName() {
+  const createSyllable = () => "dklmnrstv".charAt(randomInt(9)) + "aeiou".charAt(randomInt(5));
+  return `A${createSyllable()}${createSyllable()}${createSyllable()}`;
+}
+
+/** Maya reports a man after their date, and he then unsends the message. Returns his user id. */
+async function createReportedMember(server: TestServer, firstName: string, details: string) {
+  const userId = await createMemberWithPhoto(server, 0, { firstName, gender: "man" });
   await addProfilePhoto(server, userId, 30);
   const startAt = getLondonTime(-3, "19:00");
   const { senderId, conversationId } = await createCompletedDate(server, { recipientId: userId, startAt });
@@ -38,8 +44,9 @@ test("a report ends in a suspension, which stops a signed-in session until it is
   server,
   openApp,
 }) => {
+  const firstName = createUniqueFirstName();
   const details = `He turned nasty when I said no. Police reference ${randomInt(100_000, 1_000_000)}.`;
-  const memberPage = await openApp(await createReportedMember(server, details));
+  const memberPage = await openApp(await createReportedMember(server, firstName, details));
   const reviewerPage = await openApp(await createReviewer(server));
   await openTab(memberPage, "Community");
 
@@ -64,7 +71,7 @@ test("a report ends in a suspension, which stops a signed-in session until it is
   await tapButton(reviewerPage, "Suspended accounts");
   await expectText(reviewerPage, "Lift suspension");
   await captureScreen(reviewerPage, "reviewer-suspended-accounts");
-  await reviewerPage.getByRole("button", { name: "Lift suspension of Callum" }).first().click();
+  await tapButton(reviewerPage, `Lift suspension of ${firstName}`);
   await captureScreen(reviewerPage, "reviewer-lift-suspension");
   await tapButton(reviewerPage, "Yes, lift it");
 
