@@ -5,7 +5,7 @@ import { Svg } from "react-native-svg";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
-import { Chip } from "@/components/Chip";
+import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
 import { Glow } from "@/components/illustrations/Glow";
 import { MemberAvatar } from "@/components/MemberAvatar";
@@ -50,9 +50,10 @@ export function RequestHero({ request, title, message }: RequestHeroProps): Reac
       <Row isWrapping style={styles.details}>
         <Badge label={VENUE_TYPE_LABELS[request.venueType]} icon="storefront-outline" />
         {summary !== null && (
-          <Chip
+          <Button
             label={`About ${summary.firstName}, ${summary.age}`}
-            icon="person-outline"
+            variant="text"
+            style={styles.profileLink}
             onPress={() =>
               navigation.navigate("MemberProfile", {
                 userId: otherUserId,
@@ -72,4 +73,5 @@ const styles = StyleSheet.create({
   portrait: { alignItems: "center", justifyContent: "center", marginBottom: spacing.sm },
   glow: { position: "absolute", pointerEvents: "none" },
   details: { justifyContent: "center" },
+  profileLink: { paddingHorizontal: spacing.sm },
 });

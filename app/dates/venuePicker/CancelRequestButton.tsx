@@ -33,7 +33,7 @@ export function CancelRequestButton({ request, variant }: CancelRequestButtonPro
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title="Give up this time?"
+        title="Try another time?"
         message={`We’ll tell ${firstName}, and it won’t count as a planned date. You can then offer new times, which uses one of your requests.`}
         confirmLabel="Cancel this time"
         cancelLabel="Keep it"
