@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase-admin/app";
 import { getStorage } from "firebase-admin/storage";
-import { setGlobalOptions } from "firebase-functions";
+import { onInit, setGlobalOptions } from "firebase-functions";
 import { defineSecret } from "firebase-functions/params";
 
 import { systemClock } from "./adapters/Clock";
@@ -40,6 +40,10 @@ function createProductionContext(): ServerContext {
 // The city list, image decoding and the candidate index need more than the default 256 MiB.
 setGlobalOptions({ memory: "1GiB", concurrency: 20, secrets: SECRET_NAMES.map((name) => defineSecret(name)) });
 
-let context: ServerContext | undefined;
+// Secrets are readable only once an instance starts. An invalid setting fails here, where its name is logged.
+let context: ServerContext;
+onInit(() => {
+  context = createProductionContext();
+});
 
-module.exports = createFunctions(() => (context ??= createProductionContext()));
+module.exports = createFunctions(() => context);
