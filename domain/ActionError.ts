@@ -1,4 +1,3 @@
-import type { AccountErrorReason } from "./actions/accountActions";
 import type { BookingErrorReason } from "./actions/bookingActions";
 import type { CheckInErrorReason } from "./actions/checkInActions";
 import type { CompanionErrorReason } from "./actions/companionActions";
@@ -10,7 +9,6 @@ import type { PartnerErrorReason } from "./actions/partnerActions";
 import type { ProfileErrorReason } from "./actions/profileActions";
 import type { RequestErrorReason } from "./actions/requestActions";
 import type { ReviewErrorReason } from "./actions/reviewActions";
-import type { SafetyErrorReason } from "./actions/safetyActions";
 import type { SignInErrorReason } from "./actions/signInActions";
 import type { SlotErrorReason } from "./actions/slotActions";
 import type { Quota } from "./quota";
@@ -31,7 +29,6 @@ type CommonErrorReason =
 
 export type ErrorReason =
   | CommonErrorReason
-  | AccountErrorReason
   | BookingErrorReason
   | CheckInErrorReason
   | CompanionErrorReason
@@ -43,7 +40,6 @@ export type ErrorReason =
   | ProfileErrorReason
   | RequestErrorReason
   | ReviewErrorReason
-  | SafetyErrorReason
   | SignInErrorReason
   | SlotErrorReason;
 

@@ -34,5 +34,3 @@ export interface AccountOutputs {
     nextCursor: InferType<typeof exportCursorSchema>;
   };
 }
-
-export type AccountErrorReason = never;

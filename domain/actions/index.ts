@@ -8,12 +8,12 @@ import { feedbackActions, type FeedbackOutputs } from "./feedbackActions";
 import { matchActions, type MatchOutputs } from "./matchActions";
 import { membershipActions, type MembershipOutputs } from "./membershipActions";
 import { orderActions, type OrderOutputs } from "./orderActions";
-import { partnerActions, type PartnerOutputs } from "./partnerActions";
+import { partnerActions } from "./partnerActions";
 import { profileActions, type ProfileOutputs } from "./profileActions";
 import { requestActions, type RequestOutputs } from "./requestActions";
-import { reviewActions, type ReviewOutputs } from "./reviewActions";
-import { safetyActions, type SafetyOutputs } from "./safetyActions";
-import { signInActions, type SignInOutputs } from "./signInActions";
+import { reviewActions } from "./reviewActions";
+import { safetyActions } from "./safetyActions";
+import { signInActions } from "./signInActions";
 import { slotActions, type SlotOutputs } from "./slotActions";
 
 /** Every command that the app can send, shared by the app and the server. */
@@ -43,12 +43,8 @@ type Outputs = AccountOutputs &
   MatchOutputs &
   MembershipOutputs &
   OrderOutputs &
-  PartnerOutputs &
   ProfileOutputs &
   RequestOutputs &
-  ReviewOutputs &
-  SafetyOutputs &
-  SignInOutputs &
   SlotOutputs;
 
 export type ActionName = keyof typeof ACTIONS;

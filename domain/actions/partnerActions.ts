@@ -35,6 +35,4 @@ export const partnerActions = {
   discardRevision: { audience: "account", schema: object({ submissionId: idSchema }) },
 } satisfies ActionDefinitions;
 
-export interface PartnerOutputs {}
-
 export type PartnerErrorReason = "alreadyOnboarded" | "positionOutsideCity" | "venueRegionLocked" | "venueRegionInUse";

@@ -23,6 +23,4 @@ export const reviewActions = {
   liftSuspension: { audience: "reviewer", schema: object({ userId: idSchema }) },
 } satisfies ActionDefinitions;
 
-export interface ReviewOutputs {}
-
 export type ReviewErrorReason = "revisionChanged" | "alreadyDecided" | "conflictOfInterest" | "targetIsReviewer";

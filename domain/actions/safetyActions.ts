@@ -28,7 +28,3 @@ export const safetyActions = {
     rateLimit: REPORT_RATE_LIMIT,
   },
 } satisfies ActionDefinitions;
-
-export interface SafetyOutputs {}
-
-export type SafetyErrorReason = never;

@@ -31,8 +31,6 @@ export const signInActions = {
   },
 } satisfies ActionDefinitions;
 
-export interface SignInOutputs {}
-
 /** The response of the `verifySignInCode` callable. */
 export interface VerifySignInCodeOutput {
   customToken: string;

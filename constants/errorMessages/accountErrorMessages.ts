@@ -1,3 +1,0 @@
-import type { AccountErrorReason } from "@/domain/actions/accountActions";
-
-export const accountErrorMessages: Record<AccountErrorReason, string> = {};

@@ -1,3 +1,0 @@
-import type { SafetyErrorReason } from "@/domain/actions/safetyActions";
-
-export const safetyErrorMessages: Record<SafetyErrorReason, string> = {};
