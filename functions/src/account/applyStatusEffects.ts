@@ -6,6 +6,7 @@ import { getOtherUserId } from "../../../domain/participants";
 import { releaseBooking } from "../booking/releaseBooking";
 import type { ServerContext } from "../core/context";
 import { readPages } from "../core/readPages";
+import { refundUnservedOrders } from "../orders/refundUnservedOrders";
 import { endPairActivity } from "../pairs/endPairActivity";
 import { restoreConversation } from "../pairs/restoreConversation";
 import { syncPartnerListings } from "../partners/syncPartnerListings";
@@ -71,6 +72,7 @@ export async function applyStatusEffects(context: ServerContext, userId: string)
   await syncPairs(context, user);
   if (user.status !== "active" && user.venueId !== null) {
     await releaseVenueBookings(context, user.venueId);
+    await refundUnservedOrders(context, user.venueId);
   }
   if (user.status === "deleting") {
     await removeFirstName(context, userId);

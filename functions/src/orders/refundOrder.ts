@@ -1,5 +1,6 @@
 import type { ActionInput } from "../../../domain/actions";
 import type { ActionContext } from "../core/context";
+import { getCallerVenueId } from "../core/getCallerVenueId";
 import { requirePayments } from "./callPayments";
 import { closePaidOrder } from "./closePaidOrder";
 import { attemptRefund } from "./completeRefund";
@@ -10,6 +11,6 @@ export async function refundOrder(context: ActionContext, { orderId }: ActionInp
   requirePayments(context);
   const reconcileAt = context.clock.getCurrentTimeMs() + MIN_RECONCILE_DELAY_MS;
 
-  await closePaidOrder(context, orderId, { status: "refunded", reconcileAt });
+  await closePaidOrder(context, { orderId, venueId: getCallerVenueId(context) }, { status: "refunded", reconcileAt });
   await attemptRefund(context, orderId);
 }

@@ -1,6 +1,12 @@
 import { processDeadlines } from "@/functions/src/deadlines/processDeadlines";
 import { createMember, createUser } from "@/test/factories/accounts";
-import { createCompletedDate, createConfirmedDate, createPendingRequest } from "@/test/factories/dates";
+import {
+  createCheckedInDate,
+  createCompletedDate,
+  createConfirmedDate,
+  createPendingRequest,
+} from "@/test/factories/dates";
+import { createMenuItem, placeOrder } from "@/test/factories/orders";
 import { createApprovedArticle, createApprovedCoach } from "@/test/factories/partners";
 import { getDocument, listDocuments, listNotificationTypes } from "@/test/support/documents";
 import { runAction } from "@/test/support/runAction";
@@ -109,6 +115,17 @@ describe("requestDeletion", () => {
       dateId: null,
       releaseReason: "venueCancelled",
     });
+  });
+
+  it("refunds an order that the venue has not served", async () => {
+    const { senderId, dateId, venue } = await createCheckedInDate(server);
+    const orderId = await placeOrder(server, senderId, dateId, [[await createMenuItem(server, venue), 1]]);
+    const refundSpy = jest.spyOn(server.payments, "refundCharge");
+
+    await requestDeletion(venue.ownerId);
+    await processDeadlines(server);
+
+    expect(refundSpy.mock.calls).toEqual([[orderId]]);
   });
 
   it("unlists a coach's articles", async () => {
