@@ -1,7 +1,7 @@
 import type { CalendarDate, EpochMs } from "../time";
 
 /** The version of the server's data format. Each user document records the version that its data is stored in. */
-export const DATA_FORMAT_VERSION = 1;
+const DATA_FORMAT_VERSION = 1;
 
 /** Replaces an erased user's id in the documents that other users keep. */
 export const ERASED_USER_ID = "erased";
