@@ -7,14 +7,15 @@ import { QueryScreen } from "@/components/QueryScreen";
 import { Screen } from "@/components/Screen";
 import { useSession } from "@/contexts/SessionContext";
 import type { FeedbackAnswers } from "@/domain/actions/feedbackActions";
-import { acceptsFeedback, type Feedback, getFeedbackId } from "@/domain/models/feedback";
+import { acceptsFeedback, type Feedback } from "@/domain/models/feedback";
 import type { PlannedDate } from "@/domain/models/plannedDate";
 import { getOtherFirstName } from "@/domain/participants";
 import { combineQueries } from "@/hooks/combineQueries";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useAction } from "@/hooks/useAction";
-import { useDocument } from "@/hooks/useDocument";
+import { useQuery } from "@/hooks/useQuery";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
+import { buildFeedbackQuery } from "@/services/queries/feedbackQueries";
 
 import { OtherMemberHeader } from "../dates/OtherMemberHeader";
 import type { ScreenProps } from "../navigation/routes";
@@ -28,14 +29,14 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<"Feedback">): 
   const { userId } = useSession();
   const query = combineQueries({
     plannedDate: useRequiredDocument("dates", dateId),
-    storedFeedback: useDocument("feedback", getFeedbackId(dateId, userId)),
+    storedFeedback: useQuery(buildFeedbackQuery(userId, dateId)),
   });
   const submission = useAction("submitFeedback");
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [returnedFeedback, setReturnedFeedback] = useState<Feedback | null>(null);
 
   // Either can arrive first: the action's response also waits for the model to read the notes.
-  const feedback = getQueryData(query)?.storedFeedback ?? returnedFeedback;
+  const feedback = getQueryData(query)?.storedFeedback[0] ?? returnedFeedback;
   const isRevealDue = hasSubmitted && feedback?.met === true;
 
   useEffect(() => {

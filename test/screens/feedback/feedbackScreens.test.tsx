@@ -91,7 +91,7 @@ describe("FeedbackScreen", () => {
     const backend = await openFeedback("completed");
     await submitAnswers();
 
-    await act(async () => backend.setDocument("feedback", FEEDBACK_ID, ANSWERS));
+    await act(async () => backend.setDocument("feedback", FEEDBACK_ID, { ...ANSWERS, userId: USER_ID }));
 
     expect(getCurrentRoute()).toMatchObject({ name: "PhotoReveal", params: { dateId: "date-1" } });
   });
@@ -107,7 +107,7 @@ describe("FeedbackScreen", () => {
 
   it("shows stored feedback in place of the form", async () => {
     const backend = createMemberBackend();
-    backend.setDocument("feedback", FEEDBACK_ID, ANSWERS);
+    backend.setDocument("feedback", FEEDBACK_ID, { ...ANSWERS, userId: USER_ID });
 
     await openFeedback("completed", backend);
 
