@@ -17,6 +17,7 @@ import { ConnectivityProvider } from "@/contexts/ConnectivityContext";
 import { SessionProvider } from "@/contexts/SessionContext";
 import type { Adapters } from "@/services/adapters/Adapters";
 
+import { LaunchIndicator } from "./navigation/LaunchIndicator";
 import { RootNavigator } from "./navigation/RootNavigator";
 
 void SplashScreen.preventAutoHideAsync();
@@ -50,7 +51,7 @@ export function App({ adapters }: AppProps): ReactElement | null {
             <AdaptersProvider value={adapters}>
               <ConnectivityProvider>
                 <ToastProvider>
-                  <SessionProvider>
+                  <SessionProvider fallback={<LaunchIndicator />}>
                     <RootNavigator />
                   </SessionProvider>
                 </ToastProvider>

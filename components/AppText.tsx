@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 
 import { type ColorName, colors } from "@/constants/colors";
-import { type TextVariant, typography } from "@/constants/typography";
+import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,5 +11,11 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = "body", color = "text", align, style, ...props }: AppTextProps): ReactElement {
-  return <Text {...props} style={[typography[variant], { color: colors[color], textAlign: align }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
 }

@@ -7,14 +7,14 @@ import { Column } from "./Column";
 import { FooterAction } from "./FooterAction";
 import { Sheet } from "./Sheet";
 
-interface ConfirmationSheetProps extends ComponentProps<typeof Sheet> {
+interface ConfirmationSheetProps extends Omit<ComponentProps<typeof Sheet>, "isPending"> {
   /** States the consequence. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
-  /** The state of the work that `onConfirm` starts, from `useAction` or `useAsyncTask`. */
-  task: TaskState;
+  /** The state of the work that `onConfirm` starts, from `useAction` or `useAsyncTask`. Omit it for local work. */
+  task?: TaskState;
   isDestructive?: boolean;
 }
 
@@ -28,23 +28,28 @@ export function ConfirmationSheet({
   children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
+  const isPending = task?.isPending ?? false;
+  const confirmProps = {
+    label: confirmLabel,
+    variant: isDestructive ? "danger" : "primary",
+    onPress: onConfirm,
+  } as const;
+
   function handleClose(): void {
-    task.clearError();
+    task?.clearError();
     onClose();
   }
 
   return (
-    <Sheet {...sheetProps} onClose={handleClose}>
+    <Sheet {...sheetProps} isPending={isPending} onClose={handleClose}>
       {children}
       <Column gap="sm">
-        <FooterAction
-          label={confirmLabel}
-          variant={isDestructive ? "danger" : "primary"}
-          onPress={onConfirm}
-          isPending={task.isPending}
-          error={task.error}
-        />
-        <Button label={cancelLabel} variant="secondary" onPress={handleClose} />
+        {task ? (
+          <FooterAction {...confirmProps} isPending={isPending} error={task.error} />
+        ) : (
+          <Button {...confirmProps} />
+        )}
+        <Button label={cancelLabel} variant="secondary" isDisabled={isPending} onPress={handleClose} />
       </Column>
     </Sheet>
   );

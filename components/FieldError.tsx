@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { sizes } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -12,6 +13,8 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
+
   if (message === undefined) {
     return null;
   }

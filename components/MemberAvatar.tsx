@@ -30,6 +30,7 @@ export function MemberAvatar({ userId, size = sizes.avatar, showsOriginal = fals
         <Image
           source={photo.blurredDataUri}
           accessibilityLabel=""
+          recyclingKey={photo.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

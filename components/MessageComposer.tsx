@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from "react-native";
 
 import { colors } from "@/constants/colors";
 import { radii, sizes, spacing } from "@/constants/layout";
-import { typography } from "@/constants/typography";
+import { MAX_FONT_SCALE, typography } from "@/constants/typography";
 
 import { FieldError } from "./FieldError";
 import { Icon } from "./Icon";
@@ -45,6 +45,7 @@ export function MessageComposer({
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
             keyboardAppearance="dark"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
             style={styles.input}
           />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
 import { type Tone, TONE_COLORS } from "@/constants/tones";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -23,12 +24,14 @@ export function Notice({
   icon = "information-circle-outline",
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  const isAlert = tone === "danger";
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
       accessible
-      role={tone === "danger" ? "alert" : undefined}
-      aria-live="polite"
+      role={isAlert ? "alert" : undefined}
+      aria-live={isAlert ? undefined : "polite"}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />

@@ -1,6 +1,8 @@
-import { Image, type ImageProps } from "expo-image";
+import { Image, type ImageErrorEventData, type ImageProps } from "expo-image";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
+import { useSession } from "@/contexts/SessionContext";
 import type { PhotoLocator } from "@/domain/models/photoKind";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
 
@@ -10,13 +12,30 @@ interface PrivatePhotoProps extends Omit<ImageProps, "source" | "cachePolicy"> {
   locator: PhotoLocator;
 }
 
+/** Another member's photo is never cached, because access to it can end at any time. */
+function getCachePolicy({ kind, parentId }: PhotoLocator, userId: string): ImageProps["cachePolicy"] {
+  if (kind === "venueCover") {
+    return "memory-disk";
+  }
+  return parentId === userId ? "memory" : "none";
+}
+
 /**
  * An original photo, fetched through `getPhoto`. It is transparent while it loads and if access is denied, so place it
- * over a fallback. Only venue covers are cached: access to a member's photo can end at any time.
+ * over a fallback.
  */
-export function PrivatePhoto({ locator, ...imageProps }: PrivatePhotoProps): ReactElement {
-  const source = usePhotoSource(locator);
+export function PrivatePhoto({ locator, onError, ...imageProps }: PrivatePhotoProps): ReactElement {
+  const cachePolicy = getCachePolicy(locator, useSession().userId);
+  const { source, discardSource } = usePhotoSource(locator, cachePolicy === "none");
 
+  function handleError(event: ImageErrorEventData): void {
+    discardSource();
+    onError?.(event);
+  }
+
+  if (source === null) {
+    return <View style={imageProps.style} />;
+  }
   return (
     <Image
       accessibilityLabel=""
@@ -25,7 +44,8 @@ export function PrivatePhoto({ locator, ...imageProps }: PrivatePhotoProps): Rea
       {...imageProps}
       source={source}
       recyclingKey={locator.photoId}
-      cachePolicy={locator.kind === "venueCover" ? "disk" : "none"}
+      cachePolicy={cachePolicy}
+      onError={handleError}
     />
   );
 }

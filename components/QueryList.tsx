@@ -1,5 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/layout";
@@ -27,12 +28,19 @@ export function QueryList<Item>({
   header,
   skeleton,
 }: QueryListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
   const refreshControl = <PullToRefresh onRefresh={query.retryQuery} />;
   const headerView = header ? <View style={styles.header}>{header}</View> : null;
 
   if (query.status !== "ready" || query.data.length === 0) {
     return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, styles.fullHeight]}>
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.fullHeight]}
+      >
         {headerView}
         <QueryView query={query} skeleton={skeleton}>
           {() => emptyState}
@@ -42,6 +50,7 @@ export function QueryList<Item>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       keyExtractor={getItemKey}

@@ -1,7 +1,14 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useContext, useState } from "react";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
+import { useScrollToTop } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useContext, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/constants/colors";
@@ -10,6 +17,8 @@ import { spacing } from "@/constants/layout";
 import { OfflineBanner } from "./OfflineBanner";
 import { PullToRefresh } from "./PullToRefresh";
 import { StackHeader } from "./StackHeader";
+
+const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
 
 interface ScreenProps extends PropsWithChildren {
   /** Shorthand for `header={<StackHeader title={title} />}`. */
@@ -34,8 +43,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
 
   const isAboveTabBar = tabBarHeight !== undefined;
   const safeAreaPadding = {
@@ -45,12 +56,7 @@ export function Screen({
     paddingLeft: insets.left,
   };
   const footerView = Boolean(footer) && (
-    <View
-      style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-    >
-      {footer}
-    </View>
+    <View style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}>{footer}</View>
   );
 
   return (
@@ -60,6 +66,8 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
+            // Keeps the focused field, and the error or hint below it, clear of the footer.
             bottomOffset={footerHeight + spacing.xxxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
@@ -68,7 +76,13 @@ export function Screen({
           >
             {children}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>{footerView}</KeyboardStickyView>
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? insets.bottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footerView && <LinearGradient colors={FADE_COLORS} style={styles.footerFade} />}
+            {footerView}
+          </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
@@ -97,5 +111,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     backgroundColor: colors.background,
   },
+  footerFade: { position: "absolute", top: -spacing.lg, right: 0, left: 0, height: spacing.lg, pointerEvents: "none" },
   footerAboveTabBar: { paddingBottom: spacing.xl },
 });

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren, ReactElement } from "react";
-import { Modal, Pressable, StyleSheet } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { Keyboard, Modal, Pressable, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,6 +17,8 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   message?: string;
+  /** Set while an action that the sheet started is running. The user cannot close the sheet, so they see its result. */
+  isPending?: boolean;
 }
 
 /**
@@ -23,23 +26,38 @@ interface SheetProps extends PropsWithChildren {
  * The `Modal` confines screen readers to the sheet and routes Android Back to `onClose`. iOS presents one modal at a
  * time, so a flow with several steps changes the content of one sheet instead of opening a second.
  */
-export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactElement {
+export function Sheet({ isOpen, onClose, title, message, isPending = false, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // A modal would stay above a screen that opens meanwhile, as after a tap on a notification.
+  const isVisible = useIsFocused() && isOpen;
+
+  // An open keyboard would cover the sheet.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  function requestClose(): void {
+    if (!isPending) {
+      onClose();
+    }
+  }
 
   return (
     <Modal
-      visible={isOpen}
-      onRequestClose={onClose}
+      visible={isVisible}
+      onRequestClose={requestClose}
       animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView onAccessibilityEscape={requestClose} style={styles.root}>
+        <Pressable role="button" aria-label="Close" onPress={requestClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
-          enablePanDownToClose
+          enablePanDownToClose={!isPending}
           onClose={onClose}
           topInset={insets.top + spacing.xl}
           accessible={false}

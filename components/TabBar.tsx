@@ -1,4 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { type BottomTabBarProps, TabBarLayoutCallbackContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -12,21 +12,30 @@ interface TabBarProps extends BottomTabBarProps {
 }
 
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const selectedRouteName = state.routeNames[state.index];
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
+  const selectedRoute = state.routes[state.index];
+
+  function handlePress(routeName: string): void {
+    if (routeName === selectedRoute?.name) {
+      // `useScrollToTop` listens for this event.
+      navigation.emit({ type: "tabPress", target: selectedRoute.key, canPreventDefault: true });
+    } else {
+      navigation.navigate(routeName);
+    }
+  }
 
   return (
     <View
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
     >
       {tabs.map((tab) => (
         <TabBarItem
           key={tab.routeName}
           tab={tab}
-          isSelected={tab.routeName === selectedRouteName}
-          onPress={() => navigation.navigate(tab.routeName)}
+          isSelected={tab.routeName === selectedRoute?.name}
+          onPress={() => handlePress(tab.routeName)}
         />
       ))}
     </View>
@@ -34,5 +43,5 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", backgroundColor: colors.surfaceRaised },
+  bar: { flexDirection: "row", paddingHorizontal: spacing.xs, backgroundColor: colors.surfaceRaised },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/constants/colors";
 import { radii, sizes, spacing } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { AppText } from "./AppText";
 import { CountBadge } from "./CountBadge";
@@ -11,6 +12,8 @@ import { Touchable } from "./Touchable";
 
 const RAISED_SIZE = 58;
 const ICON_BOX_SIZE = 28;
+// Five labels fit side by side up to this scale. On iOS, a long press shows a label at the user's text size.
+const MAX_LABEL_SCALE = 1.15;
 
 export interface TabDefinition {
   routeName: string;
@@ -31,6 +34,7 @@ interface TabBarItemProps {
 
 export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): ReactElement {
   const { label, icon, selectedIcon, isRaised = false, badgeCount = 0 } = tab;
+  const isNarrowScreen = useIsNarrowScreen();
   const labelColor = isSelected ? "accent" : "textMuted";
   const raisedIconColor = isSelected ? "textInverse" : "text";
 
@@ -39,6 +43,8 @@ export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): React
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -52,7 +58,14 @@ export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): React
           <CountBadge count={badgeCount} />
         </View>
       </View>
-      <AppText variant="tab" color={labelColor} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="tab"
+        color={labelColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={isNarrowScreen ? 1 : MAX_LABEL_SCALE}
+        style={isNarrowScreen && styles.narrowLabel}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -72,5 +85,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceAccent,
   },
   selectedRaised: { backgroundColor: colors.accent },
+  narrowLabel: { letterSpacing: -0.55 },
   badge: { position: "absolute", top: -4, right: -8 },
 });

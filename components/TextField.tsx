@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { colors } from "@/constants/colors";
 import { radii, sizes, spacing } from "@/constants/layout";
-import { typography } from "@/constants/typography";
+import { MAX_FONT_SCALE, typography } from "@/constants/typography";
 
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -33,6 +33,7 @@ export function TextField({ label, hint, errorMessage, onBlur, style, ...inputPr
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.accent}
         {...inputProps}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -16,16 +16,21 @@ interface ToggleProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  /** Set while the change is being saved. The toggle shows the requested value and ignores taps. */
+  isPending?: boolean;
   isDisabled?: boolean;
 }
 
-export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProps): ReactElement {
+export function Toggle({ label, isOn, onChange, isPending = false, isDisabled = false }: ToggleProps): ReactElement {
+  const [isRequestedOn, setIsRequestedOn] = useState(isOn);
+  const isShownOn = isPending ? isRequestedOn : isOn;
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
+    transform: [{ translateX: withTiming(isShownOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
   }));
 
   function handlePress(): void {
     playSelectionHaptic();
+    setIsRequestedOn(!isOn);
     onChange(!isOn);
   }
 
@@ -33,13 +38,13 @@ export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProp
     <Touchable
       role="switch"
       aria-label={label}
-      aria-checked={isOn}
-      disabled={isDisabled}
+      aria-checked={isShownOn}
+      disabled={isDisabled || isPending}
       onPress={handlePress}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbPosition]} />
+      <View style={[styles.track, isShownOn && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, isShownOn && styles.thumbOn, thumbPosition]} />
       </View>
     </Touchable>
   );

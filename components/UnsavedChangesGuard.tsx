@@ -1,9 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 
-import { Button } from "./Button";
-import { Column } from "./Column";
-import { Sheet } from "./Sheet";
+import { ConfirmationSheet } from "./ConfirmationSheet";
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
@@ -32,16 +30,14 @@ export function UnsavedChangesGuard({ hasUnsavedChanges, isSaved = false }: Unsa
   }
 
   return (
-    <Sheet
+    <ConfirmationSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title="Discard your changes?"
       message="What you’ve entered here hasn’t been saved."
-    >
-      <Column gap="sm">
-        <Button label="Discard" variant="danger" onPress={discardChanges} />
-        <Button label="Keep editing" variant="secondary" onPress={() => setBlockedAction(null)} />
-      </Column>
-    </Sheet>
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={discardChanges}
+    />
   );
 }

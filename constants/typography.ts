@@ -14,6 +14,9 @@ export const FONT_ASSETS = {
   Montserrat_700Bold,
 };
 
+/** The largest text sizes of iOS exceed 300%, at which one word of a title is wider than the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: "Fraunces_600SemiBold", fontSize: 48, lineHeight: 56 },
   title: { fontFamily: "Fraunces_600SemiBold", fontSize: 32, lineHeight: 38 },
@@ -23,7 +26,9 @@ export const typography = {
   body: { fontFamily: "Montserrat_500Medium", fontSize: 15, lineHeight: 22 },
   reading: { fontFamily: "Montserrat_500Medium", fontSize: 16, lineHeight: 26 },
   bodyStrong: { fontFamily: "Montserrat_600SemiBold", fontSize: 15, lineHeight: 22 },
+  // The inputs have no `lineHeight`, with which iOS draws a single line of typed text off centre.
   input: { fontFamily: "Montserrat_500Medium", fontSize: 16 },
+  inputLarge: { fontFamily: "Fraunces_600SemiBold", fontSize: 24 },
   button: { fontFamily: "Montserrat_700Bold", fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: "Montserrat_600SemiBold", fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: "Montserrat_500Medium", fontSize: 13, lineHeight: 19 },

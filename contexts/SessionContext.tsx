@@ -14,8 +14,13 @@ interface Session {
 
 const SessionContext = createContext<Session | null>(null);
 
-/** Renders nothing until the stored session has loaded. A change of user wipes what earlier users stored. */
-export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
+interface SessionProviderProps extends PropsWithChildren {
+  /** Rendered until the stored session has loaded. */
+  fallback: ReactElement;
+}
+
+/** A change of user wipes what earlier users stored. */
+export function SessionProvider({ fallback, children }: SessionProviderProps): ReactElement {
   const { backend, crashReporter, fileSharer } = useAdapters();
   const [session, setSession] = useState<Session | null | "loading">("loading");
 
@@ -39,7 +44,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   }, [backend, crashReporter, fileSharer]);
 
   if (session === "loading") {
-    return null;
+    return fallback;
   }
   // The key discards all component state when the user changes.
   return (

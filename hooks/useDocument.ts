@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useAdapters } from "@/contexts/AdaptersContext";
 import type { CollectionName, Documents } from "@/domain/collections";
-import type { QuerySource } from "@/services/storage/createQueryCache";
+import { createDocumentSource } from "@/services/storage/createDocumentSource";
 
 import { type QueryState, useCachedSource } from "./useCachedSource";
 
@@ -13,16 +13,10 @@ export function useDocument<Name extends CollectionName>(
 ): QueryState<Documents[Name] | null> {
   const { backend } = useAdapters();
 
-  const source = useMemo((): QuerySource | null => {
-    if (documentId === null) {
-      return null;
-    }
-    return {
-      key: `${collection}/${documentId}`,
-      isPersisted: true,
-      startListener: (observer) => backend.subscribeToDocument(collection, documentId, observer),
-    };
-  }, [backend, collection, documentId]);
+  const source = useMemo(
+    () => (documentId === null ? null : createDocumentSource(backend, collection, documentId)),
+    [backend, collection, documentId],
+  );
 
   return useCachedSource(source);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";

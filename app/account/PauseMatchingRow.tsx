@@ -22,7 +22,7 @@ export function PauseMatchingRow({ isPaused }: PauseMatchingRowProps): ReactElem
         <Toggle
           label="Pause introductions"
           isOn={isPaused}
-          isDisabled={isPending}
+          isPending={isPending}
           onChange={(paused) => runAction({ paused }, { onError: showErrorToast })}
         />
       }

@@ -9,6 +9,7 @@ import { MemberAvatar } from "@/components/MemberAvatar";
 import { Row } from "@/components/Row";
 import type { Profile } from "@/domain/models/profile";
 import { TRAIT_LABELS } from "@/domain/optionLabels";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 const AVATAR_SIZE = 72;
 
@@ -18,6 +19,8 @@ interface SettingsProfileCardProps {
 
 export function SettingsProfileCard({ profile }: SettingsProfileCardProps): ReactElement {
   const navigation = useNavigation();
+  // With their icons, the two chips would wrap on a small phone.
+  const hasIcons = !useIsNarrowScreen();
   const { userId, firstName } = profile;
 
   return (
@@ -32,9 +35,13 @@ export function SettingsProfileCard({ profile }: SettingsProfileCardProps): Reac
         </Column>
       </Row>
       <Row isWrapping>
-        <Chip icon="create-outline" label="Edit profile" onPress={() => navigation.navigate("EditProfile")} />
         <Chip
-          icon="eye-outline"
+          icon={hasIcons ? "create-outline" : undefined}
+          label="Edit profile"
+          onPress={() => navigation.navigate("EditProfile")}
+        />
+        <Chip
+          icon={hasIcons ? "eye-outline" : undefined}
           label="Preview"
           onPress={() => navigation.navigate("MemberProfile", { userId, firstName, showsOriginal: false })}
         />

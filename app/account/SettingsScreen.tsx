@@ -10,9 +10,9 @@ import { getAccountStage } from "@/domain/accountStage";
 
 import type { ScreenProps } from "../navigation/routes";
 import { DownloadDataRow } from "./DownloadDataRow";
-import { EmailNotificationsSection } from "./EmailNotificationsSection";
 import { HelpSection } from "./HelpSection";
 import { MemberSettings } from "./MemberSettings";
+import { NotificationsSection } from "./NotificationsSection";
 import { SignOutSheet } from "./SignOutSheet";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
           </ListGroup>
         </Section>
       )}
-      {(stage === "member" || stage === "venue" || stage === "coach") && <EmailNotificationsSection />}
+      {(stage === "member" || stage === "venue" || stage === "coach") && <NotificationsSection />}
       <HelpSection />
       <Section title="Account">
         <ListGroup>

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { Column } from "@/components/Column";
-import { Sheet } from "@/components/Sheet";
+import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { useSignOut } from "@/hooks/useSignOut";
 
 interface SignOutSheetProps {
@@ -14,16 +12,15 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
   const signOut = useSignOut();
 
   return (
-    <Sheet
+    <ConfirmationSheet
       isOpen={isOpen}
       onClose={onClose}
       title="Sign out?"
-      message="Everything Candlelit has saved on this phone is removed, including drafts and messages still waiting to send. Your account stays as it is."
-    >
-      <Column gap="sm">
-        <Button label="Yes, sign out" onPress={signOut} />
-        <Button label="Stay signed in" variant="secondary" onPress={onClose} />
-      </Column>
-    </Sheet>
+      message="Your account stays as it is. Drafts and messages still waiting to send are removed from this phone."
+      confirmLabel="Yes, sign out"
+      cancelLabel="Stay signed in"
+      onConfirm={signOut}
+      isDestructive={false}
+    />
   );
 }

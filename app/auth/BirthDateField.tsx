@@ -58,5 +58,5 @@ export function BirthDateField({ dateParts, onChange, errorMessage }: BirthDateF
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.heading, minHeight: 64, paddingHorizontal: 0, textAlign: "center" },
+  input: { ...typography.inputLarge, minHeight: 64, paddingHorizontal: 0, textAlign: "center" },
 });

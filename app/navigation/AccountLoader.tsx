@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ServerConnectionProvider } from "@/contexts/ServerConnectionContext";
 import { useSession } from "@/contexts/SessionContext";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
@@ -10,7 +11,11 @@ export function AccountLoader(): ReactElement {
   const user = useRequiredDocument("users", useSession().userId);
 
   if (user.status === "ready") {
-    return <AccountNavigator user={user.data} />;
+    return (
+      <ServerConnectionProvider>
+        <AccountNavigator user={user.data} />
+      </ServerConnectionProvider>
+    );
   }
   return <LaunchScreen error={user.status === "error" ? user.error : null} onRetry={user.retryQuery} />;
 }

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import type { UserNotification } from "@/domain/models/notification";
 import { NOTIFICATION_TEXT } from "@/domain/notificationText";
@@ -6,6 +7,16 @@ import { NOTIFICATION_TEXT } from "@/domain/notificationText";
 import type { Backend } from "../backend/Backend";
 import { subscribeToNewNotifications } from "../subscribeToNewNotifications";
 import type { Push, PushMessage, PushPermission } from "./Push";
+
+const CHANNEL_ID = "updates";
+
+/** Android lists the channel by name in its settings, and shows a banner only for one of high importance. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS === "android") {
+    const channel = { name: "Updates", importance: Notifications.AndroidImportance.HIGH };
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
+  }
+}
 
 function convertPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) {
@@ -21,7 +32,7 @@ async function getPermission(): Promise<PushPermission> {
 async function displayNotification({ id, userId, type, targetId }: UserNotification): Promise<void> {
   if ((await getPermission()) === "granted") {
     const content = { ...NOTIFICATION_TEXT[type], data: { id, userId, type, targetId } satisfies PushMessage };
-    await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: null });
+    await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: { channelId: CHANNEL_ID } });
   }
 }
 
@@ -34,6 +45,7 @@ export function createLocalPush(backend: Backend): Push {
 
   return {
     register(registration) {
+      createChannel().catch(registration.onError);
       const unsubscribe = subscribeToNewNotifications(backend, registration, (notification) => {
         displayNotification(notification).catch(registration.onError);
       });

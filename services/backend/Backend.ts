@@ -38,6 +38,11 @@ export interface Backend {
   signOut: () => Promise<void>;
   /** Fetches a new ID token if the current one does not carry `role`. */
   refreshRoleClaim: (role: Role) => Promise<void>;
+  /** Reports whether the listeners of the signed-in `userId` are in sync with the server. */
+  subscribeToConnection: (userId: string, onChange: (isConnected: boolean) => void) => Unsubscribe;
+  /** Reconnects now. In React Native, Firestore does not observe the network and would wait out its backoff. */
+  restartConnection: () => Promise<void>;
+
   callFunction: (functionName: string, payload: unknown, timeoutMs: number) => Promise<unknown>;
   getPhotoSource: (locator: PhotoLocator) => Promise<PhotoSource>;
   subscribeToDocument: <Name extends CollectionName>(

@@ -2,8 +2,10 @@ import { type Auth, onAuthStateChanged, signInWithCustomToken, signOut, type Use
 import {
   collection,
   deleteDoc,
+  disableNetwork,
   doc,
   type DocumentSnapshot,
+  enableNetwork,
   type Firestore,
   getDocsFromServer,
   limit,
@@ -79,6 +81,18 @@ export function createFirebaseBackend({ auth, firestore, functions, functionsUrl
       if (claims.role !== role) {
         await user.getIdToken(true).catch(throwActionError);
       }
+    },
+
+    // The app already listens to this document, so the second listener costs no read. An error is a server response.
+    subscribeToConnection: (userId, onChange) =>
+      onSnapshot(doc(firestore, "users", userId), LISTEN_OPTIONS, {
+        next: (snapshot) => onChange(!snapshot.metadata.fromCache),
+        error: () => onChange(true),
+      }),
+
+    async restartConnection() {
+      await disableNetwork(firestore).catch(throwActionError);
+      await enableNetwork(firestore).catch(throwActionError);
     },
 
     async callFunction(functionName, payload, timeoutMs) {

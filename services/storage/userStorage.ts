@@ -12,7 +12,7 @@ interface StoredValue {
 
 /** JSON values on the phone that belong to one user. */
 export interface UserStorage {
-  /** Resolves with undefined if nothing is stored under `key`. The caller validates the value. */
+  /** Resolves with undefined if `key` holds no value in the current format. The caller validates the value. */
   readValue: (key: string) => Promise<unknown>;
   writeValue: (key: string, value: unknown) => Promise<void>;
   removeValue: (key: string) => Promise<void>;
@@ -32,7 +32,8 @@ export function createUserStorage(userId: string): UserStorage {
   return {
     async readValue(key) {
       const json = await AsyncStorage.getItem(prefix + key);
-      return json === null ? undefined : (JSON.parse(json) as StoredValue).value;
+      const storedValue = json === null ? null : (JSON.parse(json) as StoredValue);
+      return storedValue?.formatVersion === STORAGE_FORMAT_VERSION ? storedValue.value : undefined;
     },
     async writeValue(key, value) {
       if (!isClosed) {

@@ -23,8 +23,10 @@ test("a member pauses introductions and signs out", async ({ server, openApp }) 
   await tapButton(page, "Back");
 
   await tapButton(page, "Settings");
-  await page.getByRole("switch", { name: "Pause introductions" }).click();
-  await expect(page.getByRole("switch", { name: "Pause introductions" })).toBeChecked();
+  const pauseToggle = page.getByRole("switch", { name: "Pause introductions" });
+  await pauseToggle.click();
+  await expect(pauseToggle).toBeEnabled();
+  await expect(pauseToggle).toBeChecked();
   await captureScreen(page, "settings-member");
 
   await tapButton(page, "Sign out");

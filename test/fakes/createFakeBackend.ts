@@ -31,6 +31,7 @@ export function createFakeBackend() {
   const callMocks = new Map<string, jest.Mock>();
   const dataListeners = new Set<() => void>();
   const userIdListeners = new Set<(userId: string | null) => void>();
+  const connectionListeners = new Set<(isConnected: boolean) => void>();
   let currentUserId: string | null = null;
 
   function setUserId(userId: string | null) {
@@ -92,6 +93,11 @@ export function createFakeBackend() {
     signInWithToken: async (customToken) => setUserId(customToken),
     signOut: async () => setUserId(null),
     refreshRoleClaim: () => Promise.resolve(),
+    subscribeToConnection(_userId, onChange) {
+      connectionListeners.add(onChange);
+      return () => connectionListeners.delete(onChange);
+    },
+    restartConnection: () => Promise.resolve(),
     async callFunction(functionName, payload) {
       const { action, input } = payload as { action?: string; input?: unknown };
       return (action === undefined ? mockCall(functionName)(payload) : mockCall(action)(input)) as unknown;
@@ -117,6 +123,7 @@ export function createFakeBackend() {
     ...backend,
     setUserId,
     mockCall,
+    setConnected: (isConnected: boolean) => connectionListeners.forEach((listener) => listener(isConnected)),
     /** Creates the document, or merges `fields` into it. */
     setDocument<Name extends CollectionName>(collection: Name, documentId: string, fields: Partial<Documents[Name]>) {
       writeDocument(`${collection}/${documentId}`, fields);

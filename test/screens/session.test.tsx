@@ -60,6 +60,15 @@ describe("the query cache", () => {
     expect(JSON.parse(String(await AsyncStorage.getItem(STORED_PROFILE_KEY)))).toMatchObject({ formatVersion: 1 });
   });
 
+  it("ignores a value that was stored in another format", async () => {
+    const storedValue = { formatVersion: 0, value: { data: buildUser(USER_ID), storedAt: Date.now() } };
+    await AsyncStorage.setItem(`user/${USER_ID}/cache/users/${USER_ID}`, JSON.stringify(storedValue));
+
+    await renderApp(createUnreachableBackend());
+
+    expect(screen.queryByRole("tab", { name: "Today" })).toBeNull();
+  });
+
   it("keeps nothing of a user after another signs in", async () => {
     const backend = createMemberBackend();
     backend.setDocument("users", "noor", buildUser("noor", { status: "registering" }));

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { createLocalPush } from "@/services/adapters/createLocalPush";
 
@@ -7,12 +8,14 @@ import { createFakeBackend } from "../fakes/createFakeBackend";
 
 jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  AndroidImportance: { HIGH: "high" },
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn().mockResolvedValue(undefined),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
@@ -38,8 +41,15 @@ describe("createLocalPush", () => {
     expect(expoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: "notification",
       content: { title: "Your table is confirmed", body: "It’s a date. See the time and place.", data: MESSAGE },
-      trigger: null,
+      trigger: { channelId: "updates" },
     });
+  });
+
+  it("creates its channel only on Android", () => {
+    registerPush({ granted: true });
+
+    const expectedCalls = Platform.OS === "android" ? [["updates", { name: "Updates", importance: "high" }]] : [];
+    expect(expoNotifications.setNotificationChannelAsync.mock.calls).toEqual(expectedCalls);
   });
 
   it("displays nothing when the permission is denied", async () => {

@@ -8,7 +8,9 @@ import { useUser } from "@/contexts/UserContext";
 import { useAction } from "@/hooks/useAction";
 import { useShowErrorToast } from "@/hooks/useShowErrorToast";
 
-export function EmailNotificationsSection(): ReactElement {
+import { PushPermissionCard } from "../notifications/PushPermissionCard";
+
+export function NotificationsSection(): ReactElement {
   const user = useUser();
   const { runAction, isPending } = useAction("setEmailNotifications");
   const showErrorToast = useShowErrorToast();
@@ -16,6 +18,7 @@ export function EmailNotificationsSection(): ReactElement {
 
   return (
     <Section title="Notifications">
+      <PushPermissionCard />
       <ListGroup>
         <ListRow
           icon="mail-outline"
@@ -25,7 +28,7 @@ export function EmailNotificationsSection(): ReactElement {
             <Toggle
               label={title}
               isOn={user.emailNotificationsEnabled}
-              isDisabled={isPending}
+              isPending={isPending}
               onChange={(isEnabled) => runAction({ isEnabled }, { onError: showErrorToast })}
             />
           }
