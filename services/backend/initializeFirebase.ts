@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from "firebase/app";
 import { initializeAuth, type Persistence } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import { type FirestoreSettings, initializeFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
 import type { FirebaseClients } from "./createFirebaseBackend";
@@ -9,11 +9,12 @@ export function initializeFirebase(
   options: FirebaseOptions,
   functionsUrl: string,
   persistence: Persistence,
+  firestoreSettings: FirestoreSettings = {},
 ): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
