@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from "react";
 import type { FlatList } from "react-native";
 
-import { ErrorState } from "@/components/ErrorState";
+import { QueryScreen } from "@/components/QueryScreen";
 import { Screen } from "@/components/Screen";
 
 import type { ScreenProps } from "../navigation/routes";
@@ -16,30 +16,22 @@ export function ChatThreadScreen({ route }: ScreenProps<"ChatThread">): ReactEle
   const query = useConversation(route.params.conversationId);
   const listRef = useRef<FlatList<ThreadRow>>(null);
 
-  if (query.status !== "ready") {
-    return (
-      <Screen title="Chat">
-        {query.status === "loading" ? (
-          <ThreadSkeleton />
-        ) : (
-          <ErrorState error={query.error} onRetry={query.retryQuery} />
-        )}
-      </Screen>
-    );
-  }
-  const conversation = query.data;
   const scrollToNewest = (): void => listRef.current?.scrollToOffset({ offset: 0 });
 
   // A notification can change the route's params. The key stops a draft from moving to another conversation.
   return (
-    <Screen
-      key={conversation.id}
-      header={<ThreadHeader conversation={conversation} />}
-      footer={<ThreadComposer conversation={conversation} onQueued={scrollToNewest} />}
-      isScrollable={false}
-      offlineMessage={conversation.open ? "You’re offline. Messages send when you’re back." : undefined}
-    >
-      <MessageList ref={listRef} conversation={conversation} />
-    </Screen>
+    <QueryScreen title="Chat" query={query} skeleton={<ThreadSkeleton />}>
+      {(conversation) => (
+        <Screen
+          key={conversation.id}
+          header={<ThreadHeader conversation={conversation} />}
+          footer={<ThreadComposer conversation={conversation} onQueued={scrollToNewest} />}
+          isScrollable={false}
+          offlineMessage={conversation.open ? "You’re offline. Messages send when you’re back." : undefined}
+        >
+          <MessageList ref={listRef} conversation={conversation} />
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }

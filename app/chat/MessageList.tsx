@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useState } from "react";
-import { FlatList, Keyboard, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/layout";
 import { useSession } from "@/contexts/SessionContext";
@@ -41,11 +41,6 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactEleme
   const selectedMessage = messages.find(({ id, unsent }) => id === selectedMessageId && !unsent);
   useMarkThreadRead(conversation.id, messages.find(({ senderId }) => senderId !== userId)?.sentAt ?? null);
 
-  function selectMessage(messageId: string): void {
-    Keyboard.dismiss();
-    setSelectedMessageId(messageId);
-  }
-
   return (
     <>
       <FlatList
@@ -58,7 +53,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactEleme
             row={item}
             otherFirstName={firstName}
             nowMs={nowMs}
-            onPress={() => selectMessage(item.message.id)}
+            onPress={() => setSelectedMessageId(item.message.id)}
           />
         )}
         ListFooterComponent={<ThreadStart conversation={conversation} messages={query} />}

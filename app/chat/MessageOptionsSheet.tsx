@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -12,6 +11,7 @@ import { useShowToast } from "@/contexts/ToastContext";
 import { formatDateTime } from "@/domain/formatTime";
 import type { Conversation } from "@/domain/models/conversation";
 import { useAsyncTask } from "@/hooks/useAsyncTask";
+import { useCopyText } from "@/hooks/useCopyText";
 import { useShowErrorToast } from "@/hooks/useShowErrorToast";
 
 import { useOutbox } from "./OutboxContext";
@@ -41,10 +41,11 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
   const navigation = useNavigation();
   const { backend } = useAdapters();
   const outbox = useOutbox();
+  const copyText = useCopyText();
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const { runTask } = useAsyncTask();
-  const { otherUserId, firstName } = useOtherMember(conversation);
+  const { otherUserId, objectName } = useOtherMember(conversation);
   const isOwn = message.senderId !== otherUserId;
 
   function closeWhileRunning(work: Promise<unknown>): void {
@@ -53,7 +54,8 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
   }
 
   function copyMessage(): void {
-    closeWhileRunning(setStringAsync(message.body).then(() => showToast("Copied.")));
+    onClose();
+    copyText(message.body);
   }
 
   // The listener applies the write at once, and reverts it if the server refuses it.
@@ -65,14 +67,14 @@ export function MessageOptionsSheet({ message, conversation, onClose }: MessageO
 
   function reportSender(): void {
     onClose();
-    navigation.navigate("Report", { kind: "member", userId: otherUserId, firstName });
+    navigation.navigate("Report", { kind: "member", userId: otherUserId, firstName: objectName });
   }
 
   return (
     <Sheet
       isOpen
       onClose={onClose}
-      title={isOwn ? "Your message" : `${firstName}’s message`}
+      title={isOwn ? "Your message" : `From ${objectName}`}
       message={describeStatus(message, conversation.open)}
     >
       <MessageBubble text={message.body} variant={isOwn ? "outgoing" : "incoming"} numberOfLines={PREVIEW_LINE_COUNT} />

@@ -20,7 +20,7 @@ interface ThreadHeaderProps {
 /** A member who has requested deletion can still be reported, until their data is erased. */
 export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { otherUserId, avatarUserId, firstName } = useOtherMember(conversation);
+  const { otherUserId, avatarUserId, firstName, objectName } = useOtherMember(conversation);
 
   const identity = (
     <>
@@ -33,7 +33,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
 
   return (
     <StackHeader
-      actions={otherUserId !== ERASED_USER_ID && <SafetyButton userId={otherUserId} firstName={firstName} />}
+      actions={otherUserId !== ERASED_USER_ID && <SafetyButton userId={otherUserId} firstName={objectName} />}
     >
       {conversation.open ? (
         <Touchable

@@ -20,7 +20,7 @@ interface ThreadIntroProps {
 
 /** The start of a thread: who the member met, where and when. */
 export function ThreadIntro({ conversation }: ThreadIntroProps): ReactElement {
-  const { avatarUserId, firstName } = useOtherMember(conversation);
+  const { avatarUserId, objectName } = useOtherMember(conversation);
 
   return (
     <Column gap="xs" style={styles.intro}>
@@ -33,7 +33,7 @@ export function ThreadIntro({ conversation }: ThreadIntroProps): ReactElement {
         <MemberAvatar userId={avatarUserId} size={sizes.avatarLarge} showsOriginal />
       </View>
       <AppText variant="heading" align="center" role="heading">
-        {avatarUserId === null ? "You met a former member" : `You met ${firstName}`}
+        You met {objectName}
       </AppText>
       <AppText variant="caption" color="textMuted" align="center">
         {conversation.venueName} · {formatLongDate(conversation.metAt)}

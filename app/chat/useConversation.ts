@@ -6,7 +6,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 import { buildConversationsQuery } from "@/services/queries/chatQueries";
 
-/** Prefers the copy in the chat list, which is always live and is stored even if the thread was never opened. */
+/** Prefers the copy in the chat list, which is stored even if the thread was never opened. */
 export function useConversation(conversationId: string): QueryState<Conversation> {
   const list = useQuery(buildConversationsQuery(useSession().userId));
   const listedConversation = getQueryData(list)?.find(({ id }) => id === conversationId);

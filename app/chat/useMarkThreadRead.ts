@@ -25,7 +25,7 @@ export function useMarkThreadRead(conversationId: string, lastReceivedAt: EpochM
   const advanceReadMarker = useEffectEvent((readAt: EpochMs) => {
     if (readAt > (readMarker?.readAt ?? 0)) {
       backend
-        .saveDocument("readMarkers", markerId, { userId, conversationId, readAt })
+        .saveDocument("readMarkers", markerId, { userId, conversationId, readAt, isUnread: false })
         .catch(crashReporter.reportError);
     }
   });

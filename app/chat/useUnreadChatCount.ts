@@ -1,20 +1,15 @@
 import { useSession } from "@/contexts/SessionContext";
-import { hasUnreadMessage } from "@/domain/chat";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useQuery } from "@/hooks/useQuery";
-import { buildConversationsQuery, buildReadMarkersQuery } from "@/services/queries/chatQueries";
+import { buildClosedConversationsQuery, buildUnreadMarkersQuery } from "@/services/queries/chatQueries";
 
-/** Counts the conversations with an unread message, on the first page of the chat list. */
+/** Counts the open conversations with an unread message. Conversations that the member has read cost no reads. */
 export function useUnreadChatCount(): number {
   const { userId } = useSession();
-  const conversations = getQueryData(useQuery(buildConversationsQuery(userId)));
-  const readMarkers = getQueryData(useQuery(buildReadMarkersQuery(userId)));
+  const markers = getQueryData(useQuery(buildUnreadMarkersQuery(userId))) ?? [];
+  const unreadIds = markers.map(({ conversationId }) => conversationId);
+  const closedSpec = unreadIds.length === 0 ? null : buildClosedConversationsQuery(userId, unreadIds);
+  const closedConversations = getQueryData(useQuery(closedSpec)) ?? [];
 
-  if (conversations === null || readMarkers === null) {
-    return 0;
-  }
-  return conversations.filter((conversation) => {
-    const readMarker = readMarkers.find(({ conversationId }) => conversationId === conversation.id);
-    return hasUnreadMessage(conversation, userId, readMarker ?? null);
-  }).length;
+  return unreadIds.length - closedConversations.length;
 }

@@ -1,12 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 
 import { Screen } from "@/components/Screen";
-import { StackHeader } from "@/components/StackHeader";
-import { useUser } from "@/contexts/UserContext";
 import type { PlannedDate } from "@/domain/models/plannedDate";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
 
-import { SafetyButton } from "../safety/SafetyButton";
+import { OtherMemberHeader } from "../dates/OtherMemberHeader";
 
 interface CheckInFrameProps extends PropsWithChildren {
   plannedDate: PlannedDate;
@@ -14,13 +11,8 @@ interface CheckInFrameProps extends PropsWithChildren {
 }
 
 export function CheckInFrame({ plannedDate, footer, children }: CheckInFrameProps): ReactElement {
-  const { id: userId } = useUser();
-  const safetyButton = (
-    <SafetyButton userId={getOtherUserId(plannedDate, userId)} firstName={getOtherFirstName(plannedDate, userId)} />
-  );
-
   return (
-    <Screen header={<StackHeader title="Check-in" actions={safetyButton} />} footer={footer}>
+    <Screen header={<OtherMemberHeader title="Check-in" participants={plannedDate} />} footer={footer}>
       {children}
     </Screen>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { QueryScreen } from "@/components/QueryScreen";
 import { useUser } from "@/contexts/UserContext";
 import { getDatePhase } from "@/domain/datePhase";
 import { useNow } from "@/hooks/useNow";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
-import { QueryScreen } from "../dates/QueryScreen";
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
 import { CheckInFrame } from "./CheckInFrame";
 import { CheckInStatus } from "./CheckInStatus";
@@ -16,7 +16,7 @@ export function CheckInScreen({ navigation, route }: ScreenProps<"CheckIn">): Re
   const { dateId } = route.params;
   const { id: userId } = useUser();
   const nowMs = useNow();
-  const dateQuery = useRequiredDocument("dates", dateId);
+  const dateQuery = usePlannedDate(dateId);
 
   return (
     <QueryScreen title="Check-in" query={dateQuery}>

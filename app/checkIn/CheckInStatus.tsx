@@ -62,7 +62,7 @@ export function CheckInStatus({ phase, plannedDate, nowMs }: CheckInStatusProps)
     completed: {
       illustration: <EmptyTableIllustration />,
       title: "This date has finished",
-      message: `You and ${otherName} both checked in at ${venueName}.`,
+      message: `You both checked in at ${venueName}.`,
     },
     checkInClosed: {
       illustration: <UnlitCandleIllustration />,

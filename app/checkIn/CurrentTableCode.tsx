@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -11,6 +12,8 @@ import { useTableCode } from "./useTableCode";
 const SKELETON_HEIGHT = 410;
 
 export function CurrentTableCode(): ReactElement {
+  // Staff leave this screen open for guests. On Android, deactivation rejects once the activity is destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const query = useTableCode();
   const skeleton = (
     <LoadingRegion>

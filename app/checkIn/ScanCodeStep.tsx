@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
 import { ErrorNotice } from "@/components/ErrorNotice";
-import { IconTile } from "@/components/IconTile";
+import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
@@ -22,6 +22,7 @@ import { CheckInFrame } from "./CheckInFrame";
 import { CheckInPrompt } from "./CheckInPrompt";
 
 const VIEWFINDER_MIN_HEIGHT = 260;
+const OFFLINE_ICON_SIZE = 56;
 
 interface ScanCodeStepProps {
   plannedDate: PlannedDate;
@@ -79,7 +80,7 @@ export function ScanCodeStep({ plannedDate, onSwitchToTyping }: ScanCodeStepProp
         {isOnline && isFocused && <CodeScanner onScan={handleScan} onFailure={onSwitchToTyping} />}
         {!isOnline && (
           <Column gap="lg" isFlexible style={styles.message}>
-            <IconTile icon="cloud-offline-outline" />
+            <Icon name="cloud-offline-outline" color="primary" size={OFFLINE_ICON_SIZE} />
             <AppText align="center">You need a connection to check in. Ask the team for their Wi-Fi.</AppText>
           </Column>
         )}

@@ -4,8 +4,9 @@ import QRCode from "react-native-qrcode-svg";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { ProgressBar } from "@/components/ProgressBar";
 import { colors } from "@/constants/colors";
-import { radii, spacing } from "@/constants/layout";
+import { spacing } from "@/constants/layout";
 import { formatTableCode, TABLE_CODE_LIFETIME_MS } from "@/domain/models/tableCode";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
 
@@ -37,9 +38,7 @@ export function TableCodeCard({ code, remainingMs }: TableCodeCardProps): ReactE
       <AppText variant="title" color="textInverse" numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
         {formatTableCode(code)}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * remainingMs) / TABLE_CODE_LIFETIME_MS}%` }]} />
-      </View>
+      <ProgressBar fraction={remainingMs / TABLE_CODE_LIFETIME_MS} color="accentInverse" trackColor="dividerInverse" />
       <AppText variant="captionStrong" color="textInverseMuted" style={styles.countdown}>
         New code in {formatMinutesAndSeconds(remainingMs)}
       </AppText>
@@ -51,12 +50,5 @@ const styles = StyleSheet.create({
   card: { alignItems: "center" },
   quietZone: { padding: spacing.md },
   code: { letterSpacing: 2 },
-  track: {
-    alignSelf: "stretch",
-    overflow: "hidden",
-    borderRadius: radii.full,
-    backgroundColor: colors.dividerInverse,
-  },
-  fill: { height: spacing.xs, backgroundColor: colors.accentInverse },
   countdown: { fontVariant: ["tabular-nums"] },
 });

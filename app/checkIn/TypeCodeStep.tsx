@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { object } from "yup";
 
 import { Button } from "@/components/Button";
@@ -15,6 +15,7 @@ import { typography } from "@/constants/typography";
 import { tableCodeSchema } from "@/domain/actions/checkInActions";
 import type { PlannedDate } from "@/domain/models/plannedDate";
 import { useAction } from "@/hooks/useAction";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import type { CameraFailure } from "@/services/adapters/CodeScannerProps";
 import { playSuccessHaptic } from "@/services/haptics";
 
@@ -30,6 +31,7 @@ interface TypeCodeStepProps {
 }
 
 export function TypeCodeStep({ plannedDate, cameraFailure, onSwitchToScanning }: TypeCodeStepProps): ReactElement {
+  const openSettings = useOpenSettings();
   const { runAction, isPending } = useAction("checkIn");
   const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(formSchema),
@@ -77,7 +79,7 @@ export function TypeCodeStep({ plannedDate, cameraFailure, onSwitchToScanning }:
             icon="camera-outline"
             title="Camera access is off"
             subtitle="Typing works just as well. To scan, allow it in Settings."
-            onPress={() => void Linking.openSettings()}
+            onPress={openSettings}
           />
         </ListGroup>
       )}

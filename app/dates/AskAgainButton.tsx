@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { useSession } from "@/contexts/SessionContext";
+import { isFormerMember } from "@/domain/formerMembers";
 import type { Participants } from "@/domain/models/pair";
 import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
 import { getQueryData } from "@/hooks/getQueryData";
@@ -22,8 +23,7 @@ export function AskAgainButton({ participants, endedRequestId, variant }: AskAga
   const { userId } = useSession();
   const otherUserId = getOtherUserId(participants, userId);
   const firstName = getOtherFirstName(participants, userId);
-  // A deletion request removes the stored first name.
-  const hasAccount = otherUserId in participants.firstNames;
+  const hasAccount = !isFormerMember(participants, otherUserId);
   const eligibility = useActionQuery("getRequestEligibility", hasAccount ? { otherUserId } : null);
   const newerRequest = getQueryData(useLiveRequests())?.find(
     ({ id, memberIds }) => id !== endedRequestId && memberIds.includes(otherUserId),

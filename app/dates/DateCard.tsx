@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 
 import { useSession } from "@/contexts/SessionContext";
 import { getDatePhase } from "@/domain/datePhase";
+import { getOtherNameAsSubject } from "@/domain/formerMembers";
 import type { PlannedDate } from "@/domain/models/plannedDate";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
+import { getOtherUserId } from "@/domain/participants";
 import { useNow } from "@/hooks/useNow";
 
 import { DateVenueCover } from "./DateVenueCover";
@@ -29,7 +30,7 @@ export function DateCard({ plannedDate, hasCover = false }: DateCardProps): Reac
     <MemberCard
       otherUserId={getOtherUserId(plannedDate, userId)}
       showsOriginal={status === "completed"}
-      title={`${getOtherFirstName(plannedDate, userId)} at ${venue.name}`}
+      title={`${getOtherNameAsSubject(plannedDate, userId)} at ${venue.name}`}
       subtitle={formatRelativeDateTime(startAt, nowMs, venue.timeZone)}
       badge={DATE_PHASE_BADGES[getDatePhase(plannedDate, userId, nowMs)]}
       cover={hasCover && <DateVenueCover plannedDate={plannedDate} height={COVER_HEIGHT} width="100%" />}

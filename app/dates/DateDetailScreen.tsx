@@ -3,14 +3,15 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { UnlitCandleIllustration } from "@/components/illustrations/UnlitCandleIllustration";
 import { LoadingRegion } from "@/components/LoadingRegion";
+import { QueryScreen } from "@/components/QueryScreen";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { useSession } from "@/contexts/SessionContext";
 import { type DatePhase, getDatePhase } from "@/domain/datePhase";
+import { getOtherNameAsObject } from "@/domain/formerMembers";
 import type { PlannedDate } from "@/domain/models/plannedDate";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
+import { getOtherUserId } from "@/domain/participants";
 import { useNow } from "@/hooks/useNow";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import type { ScreenProps } from "../navigation/routes";
 import { ArrivalNotices } from "./dateDetail/ArrivalNotices";
@@ -20,9 +21,10 @@ import { DateTicket } from "./dateDetail/DateTicket";
 import type { DateView } from "./dateDetail/DateView";
 import { describeDateEnding } from "./dateDetail/describeDateEnding";
 import { FollowUpLinks } from "./dateDetail/FollowUpLinks";
+import { HoldCountdown } from "./dateDetail/HoldCountdown";
 import { PreparationLinks } from "./dateDetail/PreparationLinks";
 import { OtherMemberHeader } from "./OtherMemberHeader";
-import { QueryScreen } from "./QueryScreen";
+import { usePlannedDate } from "./usePlannedDate";
 
 const TITLE = "Your date";
 const PREPARATION_PHASES: DatePhase[] = ["held", "confirmed", "checkInOpen", "waitingForOther"];
@@ -38,7 +40,7 @@ const SKELETON = (
 export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactElement {
   const { userId } = useSession();
   const nowMs = useNow();
-  const query = useRequiredDocument("dates", route.params.dateId);
+  const query = usePlannedDate(route.params.dateId);
 
   function renderDate(plannedDate: PlannedDate): ReactElement {
     const phase = getDatePhase(plannedDate, userId, nowMs);
@@ -49,17 +51,18 @@ export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactEle
       nowMs,
       userId,
       otherUserId: getOtherUserId(plannedDate, userId),
-      otherFirstName: getOtherFirstName(plannedDate, userId),
+      otherFirstName: getOtherNameAsObject(plannedDate, userId),
     };
     const ending = describeDateEnding(view);
 
     return (
       <Screen
         header={<OtherMemberHeader title={TITLE} participants={plannedDate} />}
-        footer={<DateNextStep {...view} />}
+        footer={phase !== "held" && <DateNextStep {...view} />}
         onRefresh={query.retryQuery}
       >
         <DateTicket {...view} />
+        {phase === "held" && <HoldCountdown {...view} />}
         <ArrivalNotices {...view} />
         {ending && (
           // The text comes first, so that a small phone shows it without scrolling.

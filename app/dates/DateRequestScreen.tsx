@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
+import { QueryScreen } from "@/components/QueryScreen";
 import { useOwnProfile } from "@/hooks/useOwnProfile";
 
 import type { ScreenProps } from "../navigation/routes";
-import { QueryScreen } from "./QueryScreen";
 import { DateRequestForm } from "./requestForm/DateRequestForm";
 
 export function DateRequestScreen({ route }: ScreenProps<"DateRequest">): ReactElement {

@@ -12,7 +12,8 @@ import { Touchable } from "@/components/Touchable";
 import { colors } from "@/constants/colors";
 import { radii, sizes } from "@/constants/layout";
 import { useSession } from "@/contexts/SessionContext";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
+import { getOtherNameAsObject } from "@/domain/formerMembers";
+import { getOtherUserId } from "@/domain/participants";
 import { useNow } from "@/hooks/useNow";
 
 import { describeNextStep } from "./describeNextStep";
@@ -28,7 +29,7 @@ export function NextStepCard(): ReactElement | null {
     return null;
   }
   const { kind, subject } = step;
-  const { title, subtitle } = describeNextStep(step, getOtherFirstName(subject, userId), nowMs);
+  const { title, subtitle } = describeNextStep(step, getOtherNameAsObject(subject, userId), nowMs);
 
   function openStep(): void {
     switch (kind) {

@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 
 import { useSession } from "@/contexts/SessionContext";
 import { formatRelativeDate } from "@/domain/formatTime";
+import { getOtherNameAsObject, getOtherNameAsSubject } from "@/domain/formerMembers";
 import type { DateRequest } from "@/domain/models/dateRequest";
 import { VENUE_TYPE_LABELS } from "@/domain/optionLabels";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
+import { getOtherUserId } from "@/domain/participants";
 import { getRequestPhase } from "@/domain/requestPhase";
 import { useNow } from "@/hooks/useNow";
 
@@ -22,13 +23,16 @@ export function RequestCard({ request }: RequestCardProps): ReactElement {
   const { userId } = useSession();
   const nowMs = useNow();
   const phase = getRequestPhase(request, userId, nowMs);
-  const firstName = getOtherFirstName(request, userId);
+  const title =
+    request.fromUser === userId
+      ? `You asked ${getOtherNameAsObject(request, userId)}`
+      : `${getOtherNameAsSubject(request, userId)} asked you`;
   const day = formatRelativeDate(request.acceptedWindow?.start ?? request.createdAt, nowMs, request.timeZone);
 
   return (
     <MemberCard
       otherUserId={getOtherUserId(request, userId)}
-      title={request.fromUser === userId ? `You asked ${firstName}` : `${firstName} asked you`}
+      title={title}
       subtitle={
         phase === "received" || phase === "sent"
           ? `Expires in ${formatRemainingTime(request.expiresAt - nowMs)}`

@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
 
+import { QueryScreen } from "@/components/QueryScreen";
 import { useSession } from "@/contexts/SessionContext";
 import type { DateRequest } from "@/domain/models/dateRequest";
 import { getRequestPhase } from "@/domain/requestPhase";
 import { useNow } from "@/hooks/useNow";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import type { ScreenProps } from "../navigation/routes";
-import { QueryScreen } from "./QueryScreen";
 import { ReceivedRequest } from "./requestDetail/ReceivedRequest";
 import { ResolvedRequest } from "./requestDetail/ResolvedRequest";
 import { SentRequest } from "./requestDetail/SentRequest";
+import { useDateRequest } from "./useDateRequest";
 
 export function RequestDetailScreen({ route }: ScreenProps<"RequestDetail">): ReactElement {
   const { userId } = useSession();
   const nowMs = useNow();
-  const query = useRequiredDocument("dateRequests", route.params.requestId);
+  const query = useDateRequest(route.params.requestId);
 
   function renderRequest(request: DateRequest): ReactElement {
     switch (getRequestPhase(request, userId, nowMs)) {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { QueryScreen } from "@/components/QueryScreen";
 import { useSession } from "@/contexts/SessionContext";
 import { isHoldExpired } from "@/domain/dateRules";
 import type { DateRequest } from "@/domain/models/dateRequest";
@@ -10,7 +11,6 @@ import { useNow } from "@/hooks/useNow";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import type { ScreenProps } from "../navigation/routes";
-import { QueryScreen } from "./QueryScreen";
 import { ResolvedRequest } from "./requestDetail/ResolvedRequest";
 import { useSlotHold } from "./venuePicker/useSlotHold";
 import { VenuePicker } from "./venuePicker/VenuePicker";

@@ -14,7 +14,7 @@ export function describeAvailability(
   const { counts, isLowerBound } = query.data;
   const count = counts[windowIndex] ?? 0;
   if (count === 0) {
-    return { subtitle: isLowerBound ? "Tables may be scarce" : "No tables free yet", subtitleColor: "primary" };
+    return { subtitle: isLowerBound ? "No tables found so far" : "No tables free yet", subtitleColor: "primary" };
   }
   const noun = count === 1 && !isLowerBound ? "table" : "tables";
   return { subtitle: `${count}${isLowerBound ? "+" : ""} ${noun} free`, subtitleColor: "success" };

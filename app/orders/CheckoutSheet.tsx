@@ -66,7 +66,13 @@ export function CheckoutSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Your order" message="You each pay for your own.">
+    <Sheet
+      isOpen={isOpen}
+      isPending={checkout.isPending}
+      onClose={onClose}
+      title="Your order"
+      message="You each pay for your own."
+    >
       {checkout.items.length > 0 && (
         <Card variant="inverse">
           <OrderLines items={checkout.items} currency={currency} />

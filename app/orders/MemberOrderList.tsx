@@ -31,6 +31,7 @@ export function MemberOrderList({ title, orders, timeZone }: MemberOrderListProp
         >
           <OrderSummary
             order={order}
+            hasChevron
             title={`${formatTime(order.createdAt, timeZone)} · ${formatPrice(order.totalMinor, order.currency)}`}
           />
         </Touchable>

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ErrorState } from "@/components/ErrorState";
-import { ListSkeleton } from "@/components/ListSkeleton";
-import { Screen } from "@/components/Screen";
+import { QueryScreen } from "@/components/QueryScreen";
 import { useUser } from "@/contexts/UserContext";
 
 import type { ScreenProps } from "../navigation/routes";
@@ -10,14 +8,11 @@ import { MenuItemForm } from "./MenuItemForm";
 import { useMenu } from "./useMenu";
 
 export function MenuItemEditorScreen({ route }: ScreenProps<"MenuItemEditor">): ReactElement {
-  const menu = useMenu(useUser().venueId);
+  const menuQuery = useMenu(useUser().venueId);
 
-  if (menu.status === "ready") {
-    return <MenuItemForm menu={menu.data} menuItemId={route.params.menuItemId} />;
-  }
   return (
-    <Screen title="Menu item">
-      {menu.status === "loading" ? <ListSkeleton /> : <ErrorState error={menu.error} onRetry={menu.retryQuery} />}
-    </Screen>
+    <QueryScreen title="Menu item" query={menuQuery}>
+      {(menu) => <MenuItemForm menu={menu} menuItemId={route.params.menuItemId} />}
+    </QueryScreen>
   );
 }

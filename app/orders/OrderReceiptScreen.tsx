@@ -8,6 +8,7 @@ import { formatDateTime } from "@/domain/formatTime";
 import { combineQueries } from "@/hooks/combineQueries";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
 import { OrderLines } from "./OrderLines";
 import { OrderStatusHeader } from "./OrderStatusHeader";
@@ -18,7 +19,7 @@ import { ReceiptPaper } from "./ReceiptPaper";
 export function OrderReceiptScreen({ route, navigation }: ScreenProps<"OrderReceipt">): ReactElement {
   const receipt = combineQueries({
     order: useRequiredDocument("orders", route.params.orderId),
-    plannedDate: useRequiredDocument("dates", route.params.dateId),
+    plannedDate: usePlannedDate(route.params.dateId),
   });
 
   return (

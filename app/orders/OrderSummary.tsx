@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
 import { spacing } from "@/constants/layout";
 import type { Order } from "@/domain/models/order";
@@ -14,9 +15,10 @@ interface OrderSummaryProps {
   order: Order;
   title: string;
   caption?: string;
+  hasChevron?: boolean;
 }
 
-export function OrderSummary({ order, title, caption }: OrderSummaryProps): ReactElement {
+export function OrderSummary({ order, title, caption, hasChevron = false }: OrderSummaryProps): ReactElement {
   return (
     <Card style={styles.card}>
       <Row>
@@ -24,6 +26,7 @@ export function OrderSummary({ order, title, caption }: OrderSummaryProps): Reac
           {title}
         </AppText>
         <Badge {...ORDER_STATUS_BADGES[order.status]} />
+        {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Row>
       <AppText variant="caption" color="textMuted">
         {formatOrderItems(order.items)}

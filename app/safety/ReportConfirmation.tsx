@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { ShieldIllustration } from "@/components/illustrations/ShieldIllustration";
 import { Screen } from "@/components/Screen";
 
-import { BlockAction } from "./BlockAction";
-import { formatBlockConsequence } from "./formatBlockConsequence";
+import { BlockOffer } from "./BlockOffer";
 import type { SafetyRoutes } from "./SafetyRoutes";
 
 interface ReportConfirmationProps {
@@ -31,15 +28,7 @@ export function ReportConfirmation({ target, onBlocked }: ReportConfirmationProp
         message="Our team will read your report."
       />
       {target.kind === "member" && (
-        <Card>
-          <AppText variant="subheading" role="heading">
-            Block {target.firstName} too?
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatBlockConsequence(target.firstName)}
-          </AppText>
-          <BlockAction userId={target.userId} firstName={target.firstName} onBlocked={onBlocked} />
-        </Card>
+        <BlockOffer userId={target.userId} firstName={target.firstName} onBlocked={onBlocked} />
       )}
     </Screen>
   );

@@ -56,7 +56,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         </AppText>
         <AppText color="textMuted">
           {target.kind === "member"
-            ? `Our team sees their profile and your recent messages. ${target.firstName} never learns who reported them.`
+            ? "Our team sees their profile and your recent messages. They never learn who reported them."
             : "Our team sees a copy of the companion’s reply with your report."}
         </AppText>
       </Column>

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
+import { FooterAction } from "@/components/FooterAction";
 import type { IconName } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Sheet } from "@/components/Sheet";
 
-import { BlockAction } from "./BlockAction";
-import { formatBlockConsequence } from "./formatBlockConsequence";
+import { BLOCK_CONSEQUENCE } from "./blockMessages";
 import { SafetyOptions } from "./SafetyOptions";
+import { useBlockUser } from "./useBlockUser";
 
 interface SafetyButtonProps {
   userId: string;
@@ -26,9 +27,11 @@ export function SafetyButton({
 }: SafetyButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
+  const { blockUser, isPending, error, clearError } = useBlockUser(userId, firstName, handleBlocked);
   const closeSheet = (): void => setIsOpen(false);
 
   function openSheet(): void {
+    clearError();
     setIsConfirmingBlock(false);
     setIsOpen(true);
   }
@@ -43,13 +46,14 @@ export function SafetyButton({
       <IconButton icon={icon} label="Safety" onPress={openSheet} />
       <Sheet
         isOpen={isOpen}
+        isPending={isPending}
         onClose={closeSheet}
         title={isConfirmingBlock ? `Block ${firstName}?` : "Your safety"}
-        message={isConfirmingBlock ? formatBlockConsequence(firstName) : "You can leave at any time, for any reason."}
+        message={isConfirmingBlock ? BLOCK_CONSEQUENCE : "You can leave at any time, for any reason."}
       >
         {isConfirmingBlock ? (
           <Column gap="sm">
-            <BlockAction userId={userId} firstName={firstName} onBlocked={handleBlocked} />
+            <FooterAction label="Block" variant="danger" isPending={isPending} error={error} onPress={blockUser} />
             <Button label="Not now" variant="secondary" onPress={closeSheet} />
           </Column>
         ) : (

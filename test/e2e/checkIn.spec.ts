@@ -48,14 +48,28 @@ test("one member types the venue's code and the other scans it", async ({ server
   await expectText(senderPage, "House red");
 });
 
-test("the check-in screen follows the clock from not open to closed", async ({ server, openApp }) => {
-  const { senderId, startAt } = await createConfirmedDate(server, { startAt: Date.now() + 2 * HOUR_MS });
+test("the check-in screen explains each state in which check-in is not possible", async ({ server, openApp }) => {
+  const { senderId, dateId, startAt } = await createConfirmedDate(server, { startAt: Date.now() + 2 * HOUR_MS });
+  const dateRef = server.getCollection("dates").doc(dateId);
+  await dateRef.update({ holdExpiresAt: startAt });
   const page = await openApp(senderId);
   await openDatesItem(page, "Upcoming", "Theo");
   await tapButton(page, "Check in");
   await expectText(page, /^Check-in opens at/);
   await captureScreen(page, "check-in-not-open");
 
+  for (const [status, expectedTitle, screenName] of [
+    ["held", "Your table isn’t confirmed yet", "check-in-held"],
+    ["cancelled", "There’s no table to check in to", "check-in-cancelled"],
+    ["completed", "This date has finished", "check-in-finished"],
+    ["noShow", "You missed this date", "check-in-missed"],
+  ] as const) {
+    await dateRef.update({ status });
+    await expectText(page, expectedTitle);
+    await captureScreen(page, screenName);
+  }
+
+  await dateRef.update({ status: "confirmed" });
   await page.clock.setFixedTime(startAt + 31 * MINUTE_MS);
   await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
   await expectText(page, "Check-in has closed");

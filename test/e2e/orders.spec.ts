@@ -30,8 +30,16 @@ test("a member orders twice, and the venue serves one order and refunds the othe
   const { wine, fizz } = await createMenu(server, venue);
   const [page, venuePage] = await Promise.all([openApp(senderId), openApp(venue.ownerId)]);
 
-  await test.step("fill the cart", async () => {
+  await test.step("show no menu unless the date is checked in", async () => {
+    const dateRef = server.getCollection("dates").doc(dateId);
     await openTableMenu(page);
+    await dateRef.update({ status: "confirmed" });
+    await expectText(page, "Ordering isn’t open yet");
+    await captureScreen(page, "orders-not-open");
+    await dateRef.update({ status: "checkedIn" });
+  });
+
+  await test.step("fill the cart", async () => {
     for (const itemName of ["House red", "House red", "Baked camembert"]) {
       await tapButton(page, `Add ${itemName}`);
     }

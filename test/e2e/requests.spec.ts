@@ -168,7 +168,7 @@ test("a member handles requests that end with no table", async ({ server, openAp
   await captureScreen(page, "picker-empty");
   await tapButton(page, "Cancel and ask again");
   await captureScreen(page, "picker-cancel");
-  await tapButton(page, "Keep it");
+  await tapButton(page, "Keep the agreed time");
 
   await runAction(server, senderId, "holdSlot", { requestId, slotId: await createSlot(server, venue, startAt) });
   await expectText(page, "Your table has been picked");

@@ -22,7 +22,7 @@ export function CancelDateRow({ plannedDate, otherFirstName, nowMs }: DateView):
       <ListRow
         icon="close-circle-outline"
         title="Cancel date"
-        subtitle={isLate ? "Now counts as late" : `Late after ${deadline}`}
+        subtitle={isLate ? "It counts as a late cancellation" : `No penalty until ${deadline}`}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet

@@ -2,15 +2,13 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
-import { getQueryData } from "@/hooks/getQueryData";
-import { useQuery } from "@/hooks/useQuery";
-import { buildDateConversationQuery } from "@/services/queries/dateQueries";
 
+import { useDateConversation } from "../useDateConversation";
 import type { DateView } from "./DateView";
 
-export function ChatLink({ plannedDate, userId, otherFirstName }: DateView): ReactElement {
+export function ChatLink({ plannedDate, otherFirstName }: DateView): ReactElement {
   const navigation = useNavigation();
-  const conversation = getQueryData(useQuery(buildDateConversationQuery(userId, plannedDate.id)))?.[0];
+  const conversation = useDateConversation(plannedDate);
 
   if (conversation === undefined) {
     return (

@@ -10,10 +10,9 @@ import { AskAgainButton } from "../AskAgainButton";
 import { formatTimeRange } from "../formatDateText";
 import { CompletedDateStep } from "./CompletedDateStep";
 import type { DateView } from "./DateView";
-import { HoldCountdown } from "./HoldCountdown";
 import { ReleasedDateStep } from "./ReleasedDateStep";
 
-/** The footer of Date Detail. */
+/** The footer of Date Detail, in every phase except `held`. */
 export function DateNextStep(view: DateView): ReactElement {
   const navigation = useNavigation();
   const { plannedDate, phase } = view;
@@ -22,8 +21,6 @@ export function DateNextStep(view: DateView): ReactElement {
   const params = { dateId: plannedDate.id };
 
   switch (phase) {
-    case "held":
-      return <HoldCountdown {...view} />;
     case "confirmed":
     case "checkInOpen":
       return (

@@ -6,10 +6,13 @@ import { useAdapters } from "@/contexts/AdaptersContext";
 import { useShowToast } from "@/contexts/ToastContext";
 import { canSetRunningLate, getCompletionTime } from "@/domain/dateRules";
 import { formatLongDate, formatTime } from "@/domain/formatTime";
+import { HOUR_MS } from "@/domain/time";
 
 import { TileButton } from "../TileButton";
 import type { DateView } from "./DateView";
 import { RunningLateSheet } from "./RunningLateSheet";
+
+const RUNNING_LATE_LEAD_TIME_MS = 4 * HOUR_MS;
 
 export function DateShortcuts(view: DateView): ReactElement {
   const { plannedDate, userId, otherFirstName, nowMs } = view;
@@ -17,6 +20,7 @@ export function DateShortcuts(view: DateView): ReactElement {
   const showToast = useShowToast();
   const [isLateSheetOpen, setIsLateSheetOpen] = useState(false);
   const { startAt, venue } = plannedDate;
+  const isStartingSoon = startAt - nowMs <= RUNNING_LATE_LEAD_TIME_MS;
   const location = `${venue.name}, ${venue.address}`;
 
   async function shareDate(): Promise<void> {
@@ -54,7 +58,7 @@ export function DateShortcuts(view: DateView): ReactElement {
         icon="calendar-outline"
         onPress={() => void addToCalendar().catch(reportFailure)}
       />
-      {canSetRunningLate(plannedDate, userId, nowMs) && (
+      {isStartingSoon && canSetRunningLate(plannedDate, userId, nowMs) && (
         <TileButton label="Running late" icon="walk-outline" onPress={() => setIsLateSheetOpen(true)} />
       )}
       <RunningLateSheet {...view} isOpen={isLateSheetOpen} onClose={() => setIsLateSheetOpen(false)} />

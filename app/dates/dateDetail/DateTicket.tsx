@@ -10,6 +10,7 @@ import { Row } from "@/components/Row";
 import { Touchable } from "@/components/Touchable";
 import { sizes } from "@/constants/layout";
 import { formatRelativeDate, formatTime } from "@/domain/formatTime";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { DateVenueCover } from "../DateVenueCover";
 import type { DateView } from "./DateView";
@@ -20,6 +21,7 @@ export function DateTicket(view: DateView): ReactElement {
   const navigation = useNavigation();
   const { plannedDate, nowMs } = view;
   const { venue, venueId, startAt, tableName } = plannedDate;
+  const valueVariant = useIsNarrowScreen() ? "bodyStrong" : "subheading";
   const valuesByLabel = {
     Day: formatRelativeDate(startAt, nowMs, venue.timeZone),
     Time: formatTime(startAt, venue.timeZone),
@@ -36,7 +38,7 @@ export function DateTicket(view: DateView): ReactElement {
             <AppText variant="overline" color="textInverseMuted">
               {label}
             </AppText>
-            <AppText variant="subheading" color="textInverse">
+            <AppText variant={valueVariant} color="textInverse">
               {value}
             </AppText>
           </Column>

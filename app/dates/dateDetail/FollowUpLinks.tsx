@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
+import { isFormerMember } from "@/domain/formerMembers";
 
 import { ChatLink } from "./ChatLink";
 import type { DateView } from "./DateView";
@@ -33,12 +34,14 @@ export function FollowUpLinks(view: DateView): ReactElement {
   return (
     <ListGroup>
       <ChatLink {...view} />
-      <ListRow
-        icon="eye-outline"
-        title="Their photo"
-        subtitle="It clears once you’ve met"
-        onPress={() => navigation.navigate("PhotoReveal", params)}
-      />
+      {!isFormerMember(view.plannedDate, view.otherUserId) && (
+        <ListRow
+          icon="eye-outline"
+          title="Their photo"
+          subtitle="See it unsoftened"
+          onPress={() => navigation.navigate("PhotoReveal", params)}
+        />
+      )}
       <ListRow
         icon="receipt-outline"
         title="Your orders"

@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column } from "@/components/Column";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Row";
-import { colors } from "@/constants/colors";
-import { radii, spacing } from "@/constants/layout";
 import { HOLD_TIMEOUT_MS } from "@/domain/dateRules";
 import { formatCountdown, formatTime } from "@/domain/formatTime";
 
+import { PushPermissionPrompt } from "../../notifications/PushPermissionPrompt";
 import { formatRemainingTime } from "../formatDateText";
 import type { DateView } from "./DateView";
 
@@ -26,18 +25,17 @@ export function HoldCountdown({ plannedDate: { venue, holdExpiresAt }, nowMs }: 
             They’ll answer by {formatTime(holdExpiresAt, venue.timeZone)}
           </AppText>
         </Column>
-        <AppText variant="heading" color="primary" role="timer" aria-label={`${formatRemainingTime(remainingMs)} left`}>
-          {formatCountdown(remainingMs)}
-        </AppText>
+        <Column accessible role="timer" aria-label={`${formatRemainingTime(remainingMs)} left`}>
+          <AppText variant="heading" color="primary">
+            {formatCountdown(remainingMs)}
+          </AppText>
+          <AppText variant="badge" color="textMuted" align="center">
+            left
+          </AppText>
+        </Column>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.progress, { width: `${(100 * remainingMs) / HOLD_TIMEOUT_MS}%` }]} />
-      </View>
+      <ProgressBar fraction={remainingMs / HOLD_TIMEOUT_MS} />
+      <PushPermissionPrompt label="Alert me when they do" />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radii.full, backgroundColor: colors.divider },
-  progress: { height: spacing.xs, borderRadius: radii.full, backgroundColor: colors.primary },
-});

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { getEffectiveRequestStatus } from "@/domain/requestRules";
 import { getQueryData } from "@/hooks/getQueryData";
-import { useDocument } from "@/hooks/useDocument";
 
 import { AskAgainButton } from "../AskAgainButton";
+import { useDateRequest } from "../useDateRequest";
 import { useReplaceScreen } from "../useReplaceScreen";
 import type { DateView } from "./DateView";
 
@@ -13,7 +13,7 @@ import type { DateView } from "./DateView";
 export function ReleasedDateStep({ plannedDate, nowMs }: DateView): ReactElement | null {
   const replaceScreen = useReplaceScreen();
   const { requestId } = plannedDate;
-  const request = getQueryData(useDocument("dateRequests", requestId));
+  const request = getQueryData(useDateRequest(requestId));
   if (request === null) {
     return null;
   }

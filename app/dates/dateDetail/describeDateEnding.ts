@@ -1,5 +1,6 @@
 import { getCheckInWindow } from "@/domain/dateRules";
 import { formatTime } from "@/domain/formatTime";
+import { getOtherNameAsSubject } from "@/domain/formerMembers";
 
 import { RELEASE_TITLES } from "../releaseMessages";
 import type { DateView } from "./DateView";
@@ -8,8 +9,11 @@ import type { DateView } from "./DateView";
 export function describeDateEnding({
   plannedDate,
   phase,
+  userId,
   otherFirstName,
 }: DateView): { title: string; message: string } | null {
+  const subjectName = getOtherNameAsSubject(plannedDate, userId);
+
   switch (phase) {
     case "checkInClosed":
       return {
@@ -19,11 +23,11 @@ export function describeDateEnding({
     case "noShowBySelf":
       return {
         title: "You missed this date",
-        message: `${otherFirstName} checked in and you didn’t, so no chat opens.`,
+        message: `${subjectName} checked in and you didn’t, so no chat opens.`,
       };
     case "noShowByOther":
       return {
-        title: `${otherFirstName} didn’t check in`,
+        title: `${subjectName} didn’t check in`,
         message: "We’re sorry. No chat opens, and this doesn’t count towards your planned dates.",
       };
     case "noShowByBoth":
@@ -32,7 +36,7 @@ export function describeDateEnding({
       return { title: "You cancelled this date", message: `We’ve told ${otherFirstName} and the venue.` };
     case "cancelledByOther":
       return {
-        title: `${otherFirstName} cancelled this date`,
+        title: `${subjectName} cancelled this date`,
         message: "We’re sorry. It doesn’t count towards your planned dates.",
       };
     case "venueDeclined":

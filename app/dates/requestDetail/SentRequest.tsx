@@ -9,6 +9,7 @@ import { formatTimeWindow } from "@/domain/formatTime";
 import { useAction } from "@/hooks/useAction";
 import { useActionQuery } from "@/hooks/useActionQuery";
 
+import { PushPermissionPrompt } from "../../notifications/PushPermissionPrompt";
 import { describeAvailability } from "../describeAvailability";
 import { RequestLayout, type RequestViewProps } from "./RequestLayout";
 
@@ -37,6 +38,7 @@ export function SentRequest({ request, nowMs }: RequestViewProps): ReactElement 
           ))}
         </ListGroup>
       </Section>
+      <PushPermissionPrompt label="Alert me when they answer" />
       <ConfirmationSheet
         isOpen={isWithdrawing}
         onClose={closeSheet}

@@ -1,5 +1,5 @@
+import { getOtherNameAsObject, getOtherNameAsSubject } from "@/domain/formerMembers";
 import type { DateRequest } from "@/domain/models/dateRequest";
-import { getOtherFirstName } from "@/domain/participants";
 import { getRequestPhase } from "@/domain/requestPhase";
 import type { EpochMs } from "@/domain/time";
 
@@ -11,17 +11,18 @@ export function describeRequestPhase(
   userId: string,
   nowMs: EpochMs,
 ): { title: string; message: string } {
-  const firstName = getOtherFirstName(request, userId);
+  const subjectName = getOtherNameAsSubject(request, userId);
+  const objectName = getOtherNameAsObject(request, userId);
   const remainingTime = formatRemainingTime(request.expiresAt - nowMs);
 
   switch (getRequestPhase(request, userId, nowMs)) {
     case "received":
-      return { title: `${firstName} asked you out`, message: `You have ${remainingTime} to answer.` };
+      return { title: `${subjectName} asked you out`, message: `You have ${remainingTime} to answer.` };
     case "sent":
-      return { title: `Waiting for ${firstName}`, message: `They have ${remainingTime} to answer.` };
+      return { title: `Waiting for ${objectName}`, message: `They have ${remainingTime} to answer.` };
     case "needsTable":
       return request.releaseReason === null
-        ? { title: `It’s a date with ${firstName}`, message: "Either of you can pick the table." }
+        ? { title: `It’s a date with ${objectName}`, message: "Either of you can pick the table." }
         : { title: RELEASE_TITLES[request.releaseReason], message: RELEASE_MESSAGE };
     case "hasDate":
       return request.isLive
@@ -29,14 +30,14 @@ export function describeRequestPhase(
             title: "Your table has been picked",
             message: "One of you has already chosen. The place and time are on your ticket.",
           }
-        : { title: `Your date with ${firstName}`, message: "This date has ended. Your ticket shows how." };
+        : { title: `Your date with ${objectName}`, message: "This date has ended. Your ticket shows how." };
     case "declined":
       return request.fromUser === userId
         ? {
-            title: `${firstName} said no this time`,
+            title: `${subjectName} said no this time`,
             message: "It happens to everyone, and your introductions carry on.",
           }
-        : { title: "You declined this request", message: `${firstName} can’t ask you again.` };
+        : { title: "You declined this request", message: `${subjectName} can’t ask you again.` };
     case "expired":
       return {
         title: "This request has expired",

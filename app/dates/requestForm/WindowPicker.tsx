@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { Card } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
 import { Row } from "@/components/Row";
-import { WeekPicker } from "@/components/WeekPicker";
+import { WeekPickerCard } from "@/components/WeekPickerCard";
 import type { TimeWindow } from "@/domain/models/dateRequest";
 import {
   isSameWindow,
@@ -47,14 +46,13 @@ export function WindowPicker({ windows, timeZone, onToggle }: WindowPickerProps)
   const isFull = windows.length >= MAX_WINDOW_COUNT;
 
   return (
-    <Card>
-      <WeekPicker
-        selectedDate={selectedDate}
-        minDate={getLocalDate(nowMs + MIN_WINDOW_LEAD_TIME_MS, timeZone)}
-        maxDate={getLocalDate(nowMs + MAX_WINDOW_LEAD_TIME_MS, timeZone)}
-        markedDates={windows.map(({ start }) => getLocalDate(start, timeZone))}
-        onSelectDate={setSelectedDate}
-      />
+    <WeekPickerCard
+      selectedDate={selectedDate}
+      minDate={getLocalDate(nowMs + MIN_WINDOW_LEAD_TIME_MS, timeZone)}
+      maxDate={getLocalDate(nowMs + MAX_WINDOW_LEAD_TIME_MS, timeZone)}
+      markedDates={windows.map(({ start }) => getLocalDate(start, timeZone))}
+      onSelectDate={setSelectedDate}
+    >
       <Row>
         {PRESETS.map(({ startHour, icon }) => {
           const preset = buildTimeWindow(selectedDate, startHour, PRESET_DURATION_HOURS, timeZone);
@@ -87,6 +85,6 @@ export function WindowPicker({ windows, timeZone, onToggle }: WindowPickerProps)
         onAdd={onToggle}
         onClose={() => setIsSheetOpen(false)}
       />
-    </Card>
+    </WeekPickerCard>
   );
 }

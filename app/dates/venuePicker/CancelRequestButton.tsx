@@ -33,10 +33,10 @@ export function CancelRequestButton({ request, variant }: CancelRequestButtonPro
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title="Try another time?"
-        message={`We’ll tell ${firstName}, and it won’t count as a planned date. You can then offer new times, which uses one of your requests.`}
-        confirmLabel="Cancel this time"
-        cancelLabel="Keep it"
+        title="Cancel and ask again?"
+        message={`We’ll tell ${firstName} that this time is off. It won’t count as a planned date, but asking again uses one of your requests.`}
+        confirmLabel="Yes, offer new times"
+        cancelLabel="Keep the agreed time"
         task={cancellation}
         onConfirm={() => cancellation.runAction({ requestId: request.id }, { onSuccess: openRequestForm })}
       />

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Row";
 import { sizes } from "@/constants/layout";
-import { useAdapters } from "@/contexts/AdaptersContext";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 
 import type { DevicePosition } from "./useDevicePosition";
 
@@ -22,11 +22,7 @@ interface LocationRowProps {
 }
 
 export function LocationRow({ devicePosition: { status, requestPosition } }: LocationRowProps): ReactElement {
-  const { crashReporter } = useAdapters();
-
-  function openSettings(): void {
-    Linking.openSettings().catch(crashReporter.reportError);
-  }
+  const openSettings = useOpenSettings();
 
   return (
     <Row style={styles.row}>

@@ -10,11 +10,18 @@ import { openScreen } from "../support/renderApp";
 
 export const CONVERSATION_ID = "conversation-1";
 
-/** Stores a message and makes it the conversation's preview, as `handleMessageWrite` does. */
+/** Stores a message, makes it the conversation's preview and marks it unread, as `handleMessageWrite` does. */
 export function addMessage(backend: FakeBackend, overrides: Partial<Message> = {}) {
   const message = buildMessage(overrides);
   backend.setDocument("messages", message.id, message);
   backend.setDocument("conversations", CONVERSATION_ID, { lastMessage: message, lastActivityAt: message.sentAt });
+  if (message.senderId !== "maya") {
+    backend.setDocument("readMarkers", `${CONVERSATION_ID}_maya`, {
+      userId: "maya",
+      conversationId: CONVERSATION_ID,
+      isUnread: true,
+    });
+  }
 }
 
 /** A backend on which Maya has a conversation with Theo. `messages` are oldest first. */

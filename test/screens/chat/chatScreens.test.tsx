@@ -68,6 +68,12 @@ describe("ChatsScreen", () => {
     expect(screen.getByText(expectedPreview)).toBeOnTheScreen();
   });
 
+  it("does not count an unread conversation on the tab once it has closed", async () => {
+    await renderChats(createChatBackend([{}], { open: false }));
+
+    expect(screen.getByRole("tab", { name: "Chats" })).toHaveAccessibleName("Chats");
+  });
+
   it("clears the unread mark once the thread has been opened", async () => {
     await renderChats();
     await openThread();
@@ -172,7 +178,9 @@ describe("ChatThreadScreen", () => {
 
     await act(async () => addMessage(backend));
 
-    expect(await backend.fetchQuery({ collection: "readMarkers", filters: [], limit: 1 })).toEqual([]);
+    expect(await backend.fetchQuery({ collection: "readMarkers", filters: [], limit: 1 })).toMatchObject([
+      { isUnread: true },
+    ]);
   });
 
   it("keeps Safety and removes the composer in a closed chat", async () => {

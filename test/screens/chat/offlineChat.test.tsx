@@ -8,6 +8,7 @@ import { START_TIME_MS } from "@/test/support/startTime";
 
 import { pressButton } from "../support/pressButton";
 import { advanceTime, openScreen, renderApp, setOnline } from "../support/renderApp";
+import { restartOffline } from "../support/restartOffline";
 import { CONVERSATION_ID, createChatBackend, listOwnMessages, openThread, sendMessage } from "./chatBackend";
 
 const DENIED_ERROR = new ActionError("permissionDenied", "Injected denial");
@@ -20,11 +21,8 @@ async function queueMessageOffline(backend = createChatBackend()) {
   return backend;
 }
 
-async function restartOffline(backend: FakeBackend) {
-  const subscribeWithoutData = () => () => undefined;
-  await screen.unmountAsync();
-  await renderApp({ ...backend, subscribeToDocument: subscribeWithoutData, subscribeToQuery: subscribeWithoutData });
-  await setOnline(false);
+async function openChatsAfterOfflineRestart(backend: FakeBackend) {
+  await restartOffline(backend);
   await openScreen("MemberTabs", { screen: "Chats" });
 }
 
@@ -33,7 +31,7 @@ describe("chats after a restart with no network", () => {
     const backend = createChatBackend([{ body: "Older" }, { body: "Newer", sentAt: START_TIME_MS }]);
     await renderApp(backend);
     await openThread();
-    await restartOffline(backend);
+    await openChatsAfterOfflineRestart(backend);
 
     await pressButton(/^Theo\. Newer/);
     await advanceTime(2000);
@@ -44,7 +42,8 @@ describe("chats after a restart with no network", () => {
   it("shows the last message of a thread that was never opened", async () => {
     const backend = createChatBackend();
     await renderApp(backend);
-    await restartOffline(backend);
+    await openScreen("MemberTabs", { screen: "Chats" });
+    await openChatsAfterOfflineRestart(backend);
 
     await openThread();
 

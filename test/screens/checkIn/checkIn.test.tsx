@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
+import { useKeepAwake } from "expo-keep-awake";
 
 import { NativeCodeScanner } from "@/components/native/NativeCodeScanner";
 import { ActionError } from "@/domain/ActionError";
@@ -15,6 +16,7 @@ import { advanceTime, getCurrentRoute, openScreen, renderApp, setOnline } from "
 const mockGetPermission = jest.fn();
 const mockRequestPermission = jest.fn();
 
+jest.mock("expo-keep-awake");
 jest.mock("expo-camera", () => ({
   CameraView: "CameraView",
   useCameraPermissions: jest.requireActual("expo").createPermissionHook({
@@ -221,6 +223,12 @@ describe("TableCodeScreen", () => {
     expect(screen.getByRole("img", { name: "QR code for check-in" })).toBeOnTheScreen();
     expect(screen.getByText("ABCD-2345")).toBeOnTheScreen();
     expect(screen.getByText("New code in 0:30")).toBeOnTheScreen();
+  });
+
+  it("keeps the display on", async () => {
+    await openTableCode();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it("rotates when the code expires", async () => {

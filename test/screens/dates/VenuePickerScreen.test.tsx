@@ -145,7 +145,7 @@ describe("VenuePickerScreen", () => {
     backend.mockCall("cancelDateRequest").mockResolvedValue(null);
 
     await pressButton("Cancel and ask again");
-    await pressButton("Cancel this time");
+    await pressButton("Yes, offer new times");
 
     expect(getCurrentRoute()).toMatchObject({ name: "DateRequest", params: { otherUserId: "theo", matchId: null } });
   });

@@ -3,18 +3,22 @@ import { Share } from "react-native";
 
 import type { Cancellation, PlannedDate } from "@/domain/models/plannedDate";
 import { ERASED_USER_ID } from "@/domain/models/user";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/domain/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/domain/time";
 import { playSuccessHaptic } from "@/services/haptics";
+import { buildConversation } from "@/test/builders/conversations";
 import { buildDateRequest, buildPlannedDate } from "@/test/builders/dates";
 import { START_TIME_MS } from "@/test/support/startTime";
 
 import { createMemberBackend, OTHER_USER_ID, USER_ID } from "../support/backends";
 import { pressButton } from "../support/pressButton";
 import { advanceTime, getCurrentRoute, openScreen, renderApp, setOnline } from "../support/renderApp";
+import { restartOffline } from "../support/restartOffline";
 
 jest.mock("@/services/haptics");
 
 const COMPLETED: Partial<PlannedDate> = { status: "completed", startAt: START_TIME_MS - DAY_MS };
+
+const FORMER_MEMBER: Partial<PlannedDate> = { firstNames: { maya: "Maya" } };
 
 function buildCancellation(reason: Cancellation["reason"], cancelledBy: string | null = null): Partial<PlannedDate> {
   return { status: "cancelled", cancellation: { reason, cancelledBy, cancelledAt: START_TIME_MS } };
@@ -53,6 +57,11 @@ describe("DateDetailScreen", () => {
     ["Neither of you checked in", { status: "noShow" }],
     ["You cancelled this date", buildCancellation("memberCancelled", USER_ID)],
     ["Theo cancelled this date", buildCancellation("memberCancelled", OTHER_USER_ID)],
+    [
+      "A former member cancelled this date",
+      { ...buildCancellation("memberCancelled", OTHER_USER_ID), ...FORMER_MEMBER },
+    ],
+    ["You & a former member", FORMER_MEMBER],
     ["The venue couldn’t take your booking", buildCancellation("venueDeclined")],
     ["The venue had to cancel your table", buildCancellation("venueCancelled")],
     ["The venue didn’t confirm in time", buildCancellation("holdExpired")],
@@ -78,6 +87,16 @@ describe("DateDetailScreen", () => {
     await pressButton(buttonName);
 
     expect(getCurrentRoute()?.name).toBe(expectedRouteName);
+  });
+
+  it("links a pair’s second date to their conversation", async () => {
+    const backend = createDateBackend(COMPLETED);
+    backend.setDocument("conversations", "conversation-1", buildConversation({ dateId: "first-date" }));
+    await openDate(backend);
+
+    await pressButton(/Chat with Theo/);
+
+    expect(getCurrentRoute()).toMatchObject({ name: "ChatThread", params: { conversationId: "conversation-1" } });
   });
 
   it("counts a hold down", async () => {
@@ -139,8 +158,14 @@ describe("DateDetailScreen", () => {
     expect(screen.queryByText("Cancel date")).toBeNull();
   });
 
+  it("offers no delay announcement more than 4 hours before the start", async () => {
+    await openDate(createDateBackend({ startAt: START_TIME_MS + 4 * HOUR_MS + MINUTE_MS }));
+
+    expect(screen.queryByText("Running late")).toBeNull();
+  });
+
   it("announces a delay", async () => {
-    const { backend } = await openDate();
+    const { backend } = await openDate(createDateBackend({ startAt: START_TIME_MS + 4 * HOUR_MS }));
 
     await pressButton("Running late");
     await fireEventAsync.press(screen.getByRole("radio", { name: "20 minutes" }));
@@ -239,6 +264,63 @@ describe("DatesScreen", () => {
       "You asked Theo, Sat 16 Jan · Wine bar, Pick a table",
       "You asked Theo, Today · Wine bar, Declined",
     ]);
+  });
+});
+
+describe("dates after a restart with no network", () => {
+  async function openSegment(name: string) {
+    await openScreen("MemberTabs", { screen: "Dates" });
+    await fireEventAsync.press(screen.getByRole("tab", { name }));
+  }
+
+  async function openListItem(name: RegExp) {
+    await pressButton(name);
+    await advanceTime(2 * SECOND_MS);
+  }
+
+  it.each<[string, Partial<PlannedDate>]>([
+    ["Upcoming", {}],
+    ["Past", COMPLETED],
+  ])("opens a date that only the %s list has shown", async (segment, overrides) => {
+    const backend = createDateBackend(overrides);
+    await renderApp(backend);
+    await openSegment(segment);
+
+    await restartOffline(backend);
+    await openSegment(segment);
+    await openListItem(/^Theo at Marlowe’s/);
+
+    expect(screen.getByText("12 Harbour Row")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["pending", "Waiting for Theo"],
+    ["declined", "Theo said no this time"],
+  ] as const)("opens a %s request that only the list has shown", async (status, expectedTitle) => {
+    const backend = createMemberBackend();
+    backend.setDocument("dateRequests", "request-1", buildDateRequest({ status }));
+    await renderApp(backend);
+    await openSegment("Requests");
+
+    await restartOffline(backend);
+    await openSegment("Requests");
+    await openListItem(/^You asked Theo/);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it("shows a confirmation that arrived after the date was last opened", async () => {
+    const backend = createDateBackend({ status: "held" });
+    await renderApp(backend);
+    await openScreen("DateDetail", { dateId: "date-1" });
+    await screen.unmountAsync();
+    backend.setDocument("dates", "date-1", { status: "confirmed" });
+    await renderApp(backend);
+
+    await restartOffline(backend);
+    await openScreen("DateDetail", { dateId: "date-1" });
+
+    expect(screen.getByRole("button", { name: "Check in" })).toBeOnTheScreen();
   });
 });
 

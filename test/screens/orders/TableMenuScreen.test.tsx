@@ -77,6 +77,16 @@ describe("TableMenuScreen: menu", () => {
     expect(screen.getByRole(role, { name })).toBeOnTheScreen();
   });
 
+  it("shows no menu until both members have checked in", async () => {
+    const backend = createTableBackend();
+    backend.setDocument("dates", "date-1", { status: "confirmed", checkinA: Date.now() });
+
+    await openMenu(backend);
+
+    expect(screen.getByText("Ordering isn’t open yet")).toBeOnTheScreen();
+    expect(screen.queryByText("House red")).toBeNull();
+  });
+
   it("closes 2 hours after the start and keeps the earlier orders", async () => {
     const backend = createTableBackend();
     backend.setDocument("dates", "date-1", { startAt: Date.now() - 2 * HOUR_MS + 5 * SECOND_MS });
