@@ -8,9 +8,11 @@ import type { Venue } from "@/domain/models/venue";
 import { combineQueries } from "@/hooks/combineQueries";
 import { getQueryData } from "@/hooks/getQueryData";
 
+import { PushPermissionPrompt } from "../notifications/PushPermissionPrompt";
 import { ListingStatusNotice } from "../venueListing/ListingStatusNotice";
 import { BookingDaySection } from "./BookingDaySection";
 import { BookingSheet } from "./BookingSheet";
+import { BookingsSkeleton } from "./BookingsSkeleton";
 import { SetUpSteps } from "./SetUpSteps";
 import { useBookingDays } from "./useBookingDays";
 import { useSetUpProgress } from "./useSetUpProgress";
@@ -54,13 +56,19 @@ export function BookingList({ venue }: BookingListProps): ReactElement {
               </Section>
             )}
             {showsSetUp && <SetUpSteps progress={setUpProgress} />}
+            {venue.isListed && query.status === "ready" && <PushPermissionPrompt label="Alert me to new bookings" />}
           </>
         }
+        skeleton={<BookingsSkeleton />}
         emptyState={
           <EmptyState
             illustration={<ReservationBookIllustration />}
             title="Nothing in the book yet"
-            message="When a pair picks one of your tables, you have two hours to confirm it here."
+            message={
+              waitingBookings.length > 0
+                ? "The bookings you confirm appear here, day by day."
+                : "When a pair picks one of your tables, you have two hours to confirm it here."
+            }
           />
         }
       />

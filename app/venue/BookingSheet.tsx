@@ -42,11 +42,17 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactElem
 
   if (isCancelling) {
     return (
-      <Sheet isOpen onClose={onClose} title={`Cancel ${guestNames}?`} message={formatBookingSlot(booking)}>
+      <Sheet
+        isOpen
+        onClose={onClose}
+        title="Cancel this booking?"
+        message={formatBookingSlot(booking)}
+        isPending={isPending}
+      >
         <Notice
           tone="primary"
           icon="warning-outline"
-          message="They’re counting on this table. We’ll tell them both and ask them to pick another, and the slot opens again."
+          message={`${guestNames} are counting on this table. We’ll ask them to pick another, and the slot opens again.`}
         />
         <Column gap="sm">
           <FooterAction
@@ -56,7 +62,7 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps): ReactElem
             isPending={isPending}
             error={error}
           />
-          <Button label="Keep the booking" variant="secondary" onPress={onClose} />
+          <Button label="Keep the booking" variant="secondary" isDisabled={isPending} onPress={onClose} />
         </Column>
       </Sheet>
     );

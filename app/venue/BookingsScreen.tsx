@@ -5,6 +5,7 @@ import { Screen } from "@/components/Screen";
 import { useOwnVenue } from "@/hooks/useOwnVenue";
 
 import { BookingList } from "./BookingList";
+import { BookingsSkeleton } from "./BookingsSkeleton";
 import { VenueTabHeader } from "./VenueTabHeader";
 
 export function BookingsScreen(): ReactElement {
@@ -16,7 +17,9 @@ export function BookingsScreen(): ReactElement {
       isScrollable={venueQuery.status !== "ready"}
       offlineMessage="You’re offline. Reconnect to answer bookings."
     >
-      <QueryView query={venueQuery}>{(venue) => <BookingList venue={venue} />}</QueryView>
+      <QueryView query={venueQuery} skeleton={<BookingsSkeleton />}>
+        {(venue) => <BookingList venue={venue} />}
+      </QueryView>
     </Screen>
   );
 }

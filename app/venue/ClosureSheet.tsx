@@ -23,8 +23,19 @@ interface ClosureSheetProps {
   onDismiss: () => void;
 }
 
+function describeClosure({ openSlotCount, bookings }: Closure): string {
+  const effects = [];
+  if (openSlotCount > 0) {
+    effects.push(`removes ${formatCount(openSlotCount, "open slot")}`);
+  }
+  if (bookings.length > 0) {
+    effects.push(`cancels ${formatCount(bookings.length, "booking")}`);
+  }
+  return `This ${effects.join(" and ")}. To reopen, publish slots again.`;
+}
+
 export function ClosureSheet({ closure, onClosed, onDismiss }: ClosureSheetProps): ReactElement {
-  const { range, openSlotCount, bookings } = closure;
+  const { range, bookings } = closure;
   const closing = useAction("closeDateRange");
   const bookingCountLabel = formatCount(bookings.length, "booking");
 
@@ -33,7 +44,7 @@ export function ClosureSheet({ closure, onClosed, onDismiss }: ClosureSheetProps
       isOpen
       onClose={onDismiss}
       title={`Close ${formatDateRange(range)}?`}
-      message={`This removes ${formatCount(openSlotCount, "open slot")} and cancels ${bookings.length === 0 ? "no bookings" : bookingCountLabel}.`}
+      message={describeClosure(closure)}
       confirmLabel={bookings.length === 0 ? "Close these dates" : `Close and cancel ${bookingCountLabel}`}
       onConfirm={() => closing.runAction({ ...range, dateIds: bookings.map(({ id }) => id) }, { onSuccess: onClosed })}
       task={closing}

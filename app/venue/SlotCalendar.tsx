@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Row";
-import { WeekPicker } from "@/components/WeekPicker";
+import { WeekPickerCard } from "@/components/WeekPickerCard";
 import type { Venue } from "@/domain/models/venue";
 import { addDays } from "@/domain/time";
 
@@ -29,14 +28,12 @@ export function SlotCalendar({ venue }: SlotCalendarProps): ReactElement {
         <Chip label="Tables" icon="grid-outline" onPress={() => navigation.navigate("Tables")} />
         <Chip label="Close dates" icon="moon-outline" onPress={() => navigation.navigate("CloseDates")} />
       </Row>
-      <Card>
-        <WeekPicker
-          selectedDate={selectedDate}
-          minDate={today}
-          maxDate={addDays(today, CALENDAR_DAY_COUNT)}
-          onSelectDate={setChosenDate}
-        />
-      </Card>
+      <WeekPickerCard
+        selectedDate={selectedDate}
+        minDate={today}
+        maxDate={addDays(today, CALENDAR_DAY_COUNT)}
+        onSelectDate={setChosenDate}
+      />
       <DaySlots venue={venue} date={selectedDate} />
     </>
   );

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
 import { FooterAction } from "@/components/FooterAction";
-import { ListSkeleton } from "@/components/ListSkeleton";
+import { LoadingRegion } from "@/components/LoadingRegion";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
+import { Skeleton } from "@/components/Skeleton";
 import type { SlotCounts } from "@/domain/actions/slotActions";
 import { formatCount } from "@/domain/formatCount";
 import type { Venue } from "@/domain/models/venue";
@@ -15,6 +16,8 @@ import { useAction } from "@/hooks/useAction";
 import { useActionQuery } from "@/hooks/useActionQuery";
 
 import { ScheduleSummary } from "./ScheduleSummary";
+
+const SUMMARY_HEIGHT = 260;
 
 interface SlotPreviewSheetProps {
   venue: Venue;
@@ -32,10 +35,18 @@ export function SlotPreviewSheet({ venue, schedule, onPublished, onClose }: Slot
     <Sheet
       isOpen
       onClose={onClose}
+      isPending={isPending}
       title="Ready to publish?"
       message={`Pairs can book these ${availability}. Times are local to ${venue.city}.`}
     >
-      <QueryView query={preview} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView
+        query={preview}
+        skeleton={
+          <LoadingRegion>
+            <Skeleton height={SUMMARY_HEIGHT} radius="card" />
+          </LoadingRegion>
+        }
+      >
         {({ newSlotCount, skippedSlotCount }) => (
           <>
             <ScheduleSummary schedule={schedule} tables={venue.tables} newSlotCount={newSlotCount} />
@@ -57,7 +68,7 @@ export function SlotPreviewSheet({ venue, schedule, onPublished, onClose }: Slot
             error={error}
           />
         )}
-        <Button label="Keep editing" variant="secondary" onPress={onClose} />
+        <Button label="Keep editing" variant="secondary" isDisabled={isPending} onPress={onClose} />
       </Column>
     </Sheet>
   );

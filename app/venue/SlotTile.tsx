@@ -13,6 +13,9 @@ import type { Slot } from "@/domain/models/slot";
 
 import { SLOT_STATES } from "./slotStates";
 
+/** Three tiles and their gaps fit across the narrowest phone. */
+export const SLOT_TILE_WIDTH = "31%";
+
 const ICON_SIZE = 12;
 
 interface SlotTileProps {
@@ -46,7 +49,7 @@ export function SlotTile({ slot, tableName, timeZone, onPress }: SlotTileProps):
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: "31%",
+    minWidth: SLOT_TILE_WIDTH,
     alignItems: "center",
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,

@@ -8,6 +8,7 @@ import { useOwnVenue } from "@/hooks/useOwnVenue";
 
 import { NoTablesState } from "./NoTablesState";
 import { SlotCalendar } from "./SlotCalendar";
+import { SlotsSkeleton } from "./SlotsSkeleton";
 import { VenueTabHeader } from "./VenueTabHeader";
 
 export function SlotsScreen(): ReactElement {
@@ -22,7 +23,7 @@ export function SlotsScreen(): ReactElement {
         hasTables && <Button label="Publish slots" icon="add" onPress={() => navigation.navigate("PublishSlots")} />
       }
     >
-      <QueryView query={venueQuery}>
+      <QueryView query={venueQuery} skeleton={<SlotsSkeleton />}>
         {(venue) =>
           hasTables ? (
             <SlotCalendar venue={venue} />

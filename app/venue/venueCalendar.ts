@@ -12,9 +12,13 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 const SUNDAY_MS = Date.parse("1970-01-04");
 
+const WEEKDAY_FORMATS = {
+  short: new Intl.DateTimeFormat(undefined, { weekday: "short", timeZone: "UTC" }),
+  long: new Intl.DateTimeFormat(undefined, { weekday: "long", timeZone: "UTC" }),
+};
+
 export function formatWeekday(weekdayIndex: number, width: "short" | "long"): string {
-  const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: width, timeZone: "UTC" });
-  return weekdayFormat.format(SUNDAY_MS + weekdayIndex * DAY_MS);
+  return WEEKDAY_FORMATS[width].format(SUNDAY_MS + weekdayIndex * DAY_MS);
 }
 
 /** "Every day" or "Fri, Sat". */

@@ -141,4 +141,12 @@ test("a venue removes one slot, then closes the day", async ({ server, openApp }
 
   await expectText(page, "No slots on this day");
   expect(await getDocument(server, "dates", dateId)).toMatchObject({ status: "cancelled" });
+
+  await test.step("a day that was never loaded offers a retry offline", async () => {
+    await setOnline(page, false);
+    await selectDay(page, getLondonTime(3, "20:00"));
+    await captureScreen(page, "venue-slots-loading");
+    await expectText(page, "Try again");
+    await captureScreen(page, "venue-slots-error");
+  });
 });

@@ -121,6 +121,17 @@ describe("the booking list", () => {
     expect(backend.mockCall("cancelBooking").mock.calls).toEqual([[{ dateId: "date-1" }]]);
   });
 
+  it("keeps the sheet open while a cancellation is pending", async () => {
+    await openBookings({});
+    await pressButton(/Maya & Theo/);
+    await pressButton("Cancel booking");
+    await pressButton("Yes, cancel it");
+
+    await pressButton("Close");
+
+    expect(screen.getByText("Cancel this booking?")).toBeOnTheScreen();
+  });
+
   it("offers no cancellation once a guest has checked in", async () => {
     await openBookings({ startAt: START_TIME_MS, checkinA: START_TIME_MS });
 
@@ -134,6 +145,12 @@ describe("the booking list", () => {
     await openBookings();
 
     expect(screen.getByText("Nothing in the book yet")).toBeOnTheScreen();
+  });
+
+  it("offers alerts for new bookings", async () => {
+    await openBookings();
+
+    expect(screen.getByRole("button", { name: "Alert me to new bookings" })).toBeOnTheScreen();
   });
 
   it("shows a skeleton while it loads", async () => {

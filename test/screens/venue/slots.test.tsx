@@ -163,6 +163,18 @@ describe("PublishSlotsScreen", () => {
     });
   });
 
+  it("keeps the preview open while publishing is pending", async () => {
+    const backend = await openVenueScreen("PublishSlots");
+    backend.mockCall("previewSlots").mockResolvedValue({ newSlotCount: 60, skippedSlotCount: 0 });
+    await pressCheckbox("19:00");
+    await pressButton("Preview");
+    await pressButton("Publish 60 slots");
+
+    await pressButton("Close");
+
+    expect(screen.getByText("Ready to publish?")).toBeOnTheScreen();
+  });
+
   it("updates the total as days and tables are switched off", async () => {
     await openVenueScreen("PublishSlots");
 
@@ -244,6 +256,15 @@ describe("CloseDatesScreen", () => {
 
     expect(screen.getByText("Maya & Theo")).toBeOnTheScreen();
     expect(backend.mockCall("closeDateRange")).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [/^This removes 8 open slots\./, { openSlotCount: 8, bookings: [] }],
+    [/^This cancels 1 booking\./, { openSlotCount: 0, bookings: [buildPlannedDate()] }],
+  ])("omits a count of zero in %s", async (expectedText, preview) => {
+    await reviewWeekend(preview);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it("acknowledges only the bookings that it showed", async () => {
