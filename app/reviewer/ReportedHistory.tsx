@@ -7,9 +7,10 @@ import { formatDateWithYear } from "@/domain/formatTime";
 import type { LateCancellation } from "@/domain/models/profile";
 import type { Report } from "@/domain/models/safety";
 import { getQueryData } from "@/hooks/getQueryData";
-import { useDocument } from "@/hooks/useDocument";
 import { useQuery } from "@/hooks/useQuery";
 import { buildUserReportsQuery } from "@/services/queries/reviewQueries";
+
+import { useSuspension } from "./useSuspension";
 
 interface ReportedHistoryProps {
   report: Report;
@@ -28,7 +29,7 @@ function formatLateCancellations(cancellations: LateCancellation[]): string {
 
 export function ReportedHistory({ report, targetUserId }: ReportedHistoryProps): ReactElement {
   const reports = getQueryData(useQuery(buildUserReportsQuery(targetUserId), { isPersisted: false }));
-  const suspension = getQueryData(useDocument("suspensions", targetUserId));
+  const suspension = useSuspension(targetUserId);
   const otherReports = reports?.filter(({ id }) => id !== report.id);
 
   return (

@@ -4,8 +4,6 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import type { Submission } from "@/domain/models/review";
-import { getQueryData } from "@/hooks/getQueryData";
-import { useDocument } from "@/hooks/useDocument";
 
 import { CoachOverview } from "../community/CoachOverview";
 import { RejectReasonNotice } from "../submissions/RejectReasonNotice";
@@ -14,6 +12,7 @@ import { RevisionChanges } from "./RevisionChanges";
 import { SubmissionBadges } from "./SubmissionBadges";
 import { SubmissionDecision } from "./SubmissionDecision";
 import { SuspendOwnerRow } from "./SuspendOwnerRow";
+import { useSuspension } from "./useSuspension";
 import { VenueReview } from "./VenueReview";
 
 interface SubmissionReviewProps {
@@ -25,24 +24,29 @@ interface SubmissionReviewProps {
 /** If the owner edits the submission while it is open, the reviewer must start again before they can decide. */
 export function SubmissionReview({ submission, isCached }: SubmissionReviewProps): ReactElement {
   const [seenRevisionId, setSeenRevisionId] = useState(submission.revisionId);
-  const isOwnerSuspended = getQueryData(useDocument("suspensions", submission.ownerId)) !== null;
+  const isOwnerSuspended = useSuspension(submission.ownerId) !== null;
 
-  const footer =
-    submission.revisionId === seenRevisionId ? (
-      <SubmissionDecision submission={submission} />
-    ) : (
-      <>
-        <Notice tone="primary" icon="create-outline" message="This was edited after you opened it." />
-        <Button label="Read the new version" onPress={() => setSeenRevisionId(submission.revisionId)} />
-      </>
-    );
+  function renderFooter(): ReactElement {
+    if (isCached) {
+      return <Notice icon="sync-outline" message="This is a saved copy. You can decide once it’s up to date." />;
+    }
+    if (submission.revisionId !== seenRevisionId) {
+      return (
+        <>
+          <Notice tone="primary" icon="create-outline" message="This was edited after you opened it." />
+          <Button label="Read the new version" onPress={() => setSeenRevisionId(submission.revisionId)} />
+        </>
+      );
+    }
+    return <SubmissionDecision submission={submission} />;
+  }
 
   return (
     // The key scrolls a newly acknowledged revision back to its top.
     <Screen
       key={seenRevisionId}
       title={`Review ${submission.kind}`}
-      footer={submission.reviewStatus === "pending" && !isCached && footer}
+      footer={submission.reviewStatus === "pending" && renderFooter()}
     >
       <SubmissionBadges submission={submission} />
       {isOwnerSuspended && (

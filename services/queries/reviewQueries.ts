@@ -51,3 +51,7 @@ export function buildUserReportsQuery(targetUserId: string): QuerySpec<"reports"
 export function buildSuspensionsQuery(): QuerySpec<"suspensions"> {
   return { collection: "suspensions", filters: [], orderBy: ["suspendedAt", "desc"], limit: PAGE_SIZE };
 }
+
+export function buildUserSuspensionQuery(userId: string): QuerySpec<"suspensions"> {
+  return { collection: "suspensions", filters: [["userId", "==", userId]], limit: 1 };
+}
