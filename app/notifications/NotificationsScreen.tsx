@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { ServiceBellIllustration } from "@/components/illustrations/ServiceBellIllustration";
@@ -60,7 +60,7 @@ export function NotificationsScreen(): ReactElement {
           <EmptyState
             illustration={<ServiceBellIllustration />}
             title="All quiet"
-            message="When something needs you, you’ll find it here."
+            message="Your news will appear here."
           />
         }
       />

@@ -2,10 +2,10 @@ import { useEffect } from "react";
 
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { useSession } from "@/contexts/SessionContext";
+import type { PushMessage } from "@/services/adapters/Push";
 
 import { navigationRef } from "../navigation/navigationRef";
 import { useOpenNotification } from "./useOpenNotification";
-import type { PushMessage } from "@/services/adapters/Push";
 
 function shouldDisplay({ targetId }: PushMessage): boolean {
   const route = navigationRef.getCurrentRoute();

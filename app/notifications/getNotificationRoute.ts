@@ -1,5 +1,5 @@
-import type { PushMessage } from "@/services/adapters/Push";
 import type { Role } from "@/domain/models/user";
+import type { PushMessage } from "@/services/adapters/Push";
 
 import type { Routes } from "../navigation/routes";
 

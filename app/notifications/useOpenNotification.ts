@@ -8,6 +8,11 @@ import { navigationRef } from "../navigation/navigationRef";
 import { getNotificationRoute } from "./getNotificationRoute";
 import { useMarkNotificationRead } from "./useMarkNotificationRead";
 
+function isCurrentRoute(routeName: string, params: object | undefined): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === routeName && JSON.stringify(route.params) === JSON.stringify(params);
+}
+
 /** Returns a function that marks a notification read and opens its screen. It ignores another user's notification. */
 export function useOpenNotification(): (message: PushMessage) => void {
   const { id: userId, role } = useUser();
@@ -21,9 +26,11 @@ export function useOpenNotification(): (message: PushMessage) => void {
       const [routeName, params] = getNotificationRoute(message, role);
       const isRootRoute = navigationRef.getRootState()?.routes[0]?.name === routeName;
       markNotificationRead(message.id);
-      navigationRef.dispatch(
-        isRootRoute ? StackActions.popTo(routeName, params) : StackActions.push(routeName, params),
-      );
+      if (isRootRoute) {
+        navigationRef.dispatch(StackActions.popTo(routeName, params));
+      } else if (!isCurrentRoute(routeName, params)) {
+        navigationRef.dispatch(StackActions.push(routeName, params));
+      }
     },
     [markNotificationRead, role, userId],
   );

@@ -2,9 +2,11 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { createFakePush } from "@/dev/fakes/createFakePush";
 import type { UserNotification } from "@/domain/models/notification";
+import { buildDateRequest } from "@/test/builders/dates";
 import { buildNotification } from "@/test/builders/notifications";
 
 import { createMemberBackend, createVenueBackend } from "./support/backends";
+import { pressButton } from "./support/pressButton";
 import { advanceTime, getCurrentRoute, openScreen, renderApp } from "./support/renderApp";
 
 async function renderWithPush(backend = createMemberBackend()) {
@@ -26,6 +28,15 @@ async function renderWithPush(backend = createMemberBackend()) {
   return { backend, push, receiveNotification, receiveAndTapPush };
 }
 
+function createUnreadBackend(notificationCount: number) {
+  const backend = createMemberBackend();
+  for (let index = 0; index < notificationCount; index++) {
+    const notification = buildNotification({ id: `notification-${index}` });
+    backend.setDocument("notifications", notification.id, notification);
+  }
+  return backend;
+}
+
 describe("NotificationsScreen", () => {
   it("says when there are none", async () => {
     await renderWithPush();
@@ -41,6 +52,22 @@ describe("NotificationsScreen", () => {
     await receiveNotification();
 
     expect(screen.getByRole("button", { name: "Notifications, 1 new" })).toBeOnTheScreen();
+  });
+
+  it("badges more than 3 unread notifications as 3+", async () => {
+    await renderWithPush(createUnreadBackend(4));
+
+    expect(screen.getByRole("button", { name: "Notifications, 3+ new" })).toBeOnTheScreen();
+  });
+
+  it("marks more notifications read than the badge counts", async () => {
+    const { backend } = await renderWithPush(createUnreadBackend(9));
+
+    await openScreen("Notifications");
+
+    expect(
+      await backend.fetchQuery({ collection: "notifications", filters: [["isRead", "==", false]], limit: 1 }),
+    ).toEqual([]);
   });
 
   it("marks notifications read and keeps them labelled as new", async () => {
@@ -74,6 +101,31 @@ describe("NotificationsScreen", () => {
   });
 });
 
+describe("PushPermissionPrompt", () => {
+  async function openSentRequest(permission: "undetermined" | "denied") {
+    const { backend, push } = await renderWithPush();
+    jest.spyOn(push, "getPermission").mockResolvedValue(permission);
+    const request = buildDateRequest({ fromUser: "maya", toUser: "theo", memberIds: ["maya", "theo"] });
+    await act(async () => backend.setDocument("dateRequests", request.id, request));
+    await openScreen("RequestDetail", { requestId: request.id });
+    return push;
+  }
+
+  it("requests the permission for a member who waits for an answer", async () => {
+    const requestPermission = jest.spyOn(await openSentRequest("undetermined"), "requestPermission");
+
+    await pressButton(/^Alert me/);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not ask again after a denial", async () => {
+    await openSentRequest("denied");
+
+    expect(screen.queryByText(/^Alert me/)).toBeNull();
+  });
+});
+
 describe("PushListener", () => {
   it.each([
     ["requestReceived", "RequestDetail"],
@@ -99,6 +151,30 @@ describe("PushListener", () => {
     await receiveAndTapPush({ type });
 
     expect(getCurrentRoute()?.name).toBe(routeName);
+  });
+
+  it("opens the push that launched the app", async () => {
+    const backend = createMemberBackend();
+    const push = createFakePush(backend);
+    jest.spyOn(push, "onMessage").mockImplementationOnce((listener) => {
+      listener(buildNotification({ type: "dateConfirmed" }));
+      return jest.fn();
+    });
+
+    await renderApp(backend, { push });
+    await advanceTime(1000);
+
+    expect(getCurrentRoute()?.name).toBe("DateDetail");
+  });
+
+  it("does not open a second copy of the current screen", async () => {
+    const { receiveAndTapPush } = await renderWithPush();
+    await openScreen("DateDetail", { dateId: "target" });
+    const routeKey = getCurrentRoute()?.key;
+
+    await receiveAndTapPush({ type: "dateConfirmed" });
+
+    expect(getCurrentRoute()?.key).toBe(routeKey);
   });
 
   it("ignores a tap on another user's push", async () => {
