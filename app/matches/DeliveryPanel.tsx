@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
+import { Flicker } from "@/components/Flicker";
 import { CompanionIllustration } from "@/components/illustrations/CompanionIllustration";
 import { EmptyTableIllustration } from "@/components/illustrations/EmptyTableIllustration";
 import { PausedIllustration } from "@/components/illustrations/PausedIllustration";
 import { TelescopeIllustration } from "@/components/illustrations/TelescopeIllustration";
-import { colors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
 
 import { MatchCountdown } from "./MatchCountdown";
@@ -31,12 +30,14 @@ export function DeliveryPanel({ state, onRetry }: DeliveryPanelProps): ReactElem
     case "searching":
       return (
         <EmptyState
-          illustration={<CompanionIllustration size={sizes.illustration} hasGlow />}
+          illustration={
+            <Flicker>
+              <CompanionIllustration size={sizes.illustration} hasGlow />
+            </Flicker>
+          }
           title="Choosing with care"
-          message="Your companion is looking for someone you’d enjoy an evening with."
-        >
-          <ActivityIndicator color={colors.primary} aria-label="Finding your introduction" />
-        </EmptyState>
+          message="Your companion is looking for someone you’d like to meet."
+        />
       );
     case "noCandidates":
       return (
@@ -63,7 +64,7 @@ export function DeliveryPanel({ state, onRetry }: DeliveryPanelProps): ReactElem
         <EmptyState
           illustration={<EmptyTableIllustration />}
           title="An introduction is due"
-          message="We’ll look for it as soon as you’re back online."
+          message="We’ll look once you’re back online."
         />
       );
     case "failed":

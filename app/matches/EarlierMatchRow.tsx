@@ -6,9 +6,9 @@ import { MemberAvatar } from "@/components/MemberAvatar";
 import type { Match } from "@/domain/models/match";
 import type { EpochMs } from "@/domain/time";
 import { getQueryData } from "@/hooks/getQueryData";
+import { useDocument } from "@/hooks/useDocument";
 
 import { formatMatchExpiry } from "./formatMatchExpiry";
-import { useCandidateSummary } from "./useCandidateSummary";
 
 interface EarlierMatchRowProps {
   match: Match;
@@ -17,15 +17,13 @@ interface EarlierMatchRowProps {
 
 export function EarlierMatchRow({ match, nowMs }: EarlierMatchRowProps): ReactElement {
   const navigation = useNavigation();
-  const summaryQuery = useCandidateSummary(match);
-  const summary = getQueryData(summaryQuery);
-  const isUnavailable = summaryQuery.status === "ready" && summary === null;
+  const summary = getQueryData(useDocument("profileSummaries", match.userB));
 
   return (
     <ListRow
       leading={<MemberAvatar userId={match.userB} />}
       title={summary === null ? "Introduction" : `${summary.firstName}, ${summary.age}`}
-      subtitle={isUnavailable ? "No longer available" : formatMatchExpiry(match, nowMs)}
+      subtitle={formatMatchExpiry(match, nowMs)}
       onPress={() => navigation.navigate("MatchDetail", { matchId: match.id })}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
@@ -7,16 +7,14 @@ import { CompanionBubble } from "@/components/CompanionBubble";
 import { QueryView } from "@/components/QueryView";
 import { spacing } from "@/constants/layout";
 import type { Match } from "@/domain/models/match";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
+import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import { MatchActions } from "./MatchActions";
 import { MatchCardFrame } from "./MatchCardFrame";
 import { MatchCardSkeleton } from "./MatchCardSkeleton";
 import { MatchPhoto } from "./MatchPhoto";
 import { SharedTraits } from "./SharedTraits";
-import { UnavailableMatchCard } from "./UnavailableMatchCard";
-import { useCandidateSummary } from "./useCandidateSummary";
-
-const MIN_WIDTH_FOR_CHARACTER = 360;
 
 interface MatchCardProps {
   match: Match;
@@ -25,32 +23,29 @@ interface MatchCardProps {
 }
 
 export function MatchCard({ match, hint }: MatchCardProps): ReactElement {
-  const { width } = useWindowDimensions();
-  const summaryQuery = useCandidateSummary(match);
+  // A small phone omits what the profile repeats, so that the buttons show without scrolling.
+  const isNarrowScreen = useIsNarrowScreen();
+  const summaryQuery = useRequiredDocument("profileSummaries", match.userB);
 
   return (
     <QueryView query={summaryQuery} skeleton={<MatchCardSkeleton />}>
-      {(summary) =>
-        summary === null ? (
-          <UnavailableMatchCard matchId={match.id} />
-        ) : (
-          <MatchCardFrame>
-            <MatchPhoto summary={summary} />
-            <Column gap="md" style={styles.reason}>
-              <CompanionBubble text={match.reason} hasCharacter={width >= MIN_WIDTH_FOR_CHARACTER} />
-              <SharedTraits summary={summary} />
-            </Column>
-            <Column gap="sm" style={styles.actions}>
-              <MatchActions match={match} firstName={summary.firstName} />
-              {hint !== undefined && (
-                <AppText variant="caption" color="textMuted" align="center">
-                  {hint}
-                </AppText>
-              )}
-            </Column>
-          </MatchCardFrame>
-        )
-      }
+      {(summary) => (
+        <MatchCardFrame>
+          <MatchPhoto summary={summary} />
+          <Column gap="md" style={styles.reason}>
+            <CompanionBubble text={match.reason} hasCharacter={!isNarrowScreen} />
+            {!isNarrowScreen && <SharedTraits summary={summary} />}
+          </Column>
+          <Column gap="sm" style={styles.actions}>
+            <MatchActions match={match} firstName={summary.firstName} />
+            {hint !== undefined && (
+              <AppText variant="caption" color="textMuted" align="center">
+                {hint}
+              </AppText>
+            )}
+          </Column>
+        </MatchCardFrame>
+      )}
     </QueryView>
   );
 }

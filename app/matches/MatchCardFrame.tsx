@@ -3,18 +3,14 @@ import { StyleSheet } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { colors } from "@/constants/colors";
-import { radii, spacing } from "@/constants/layout";
+import { radii } from "@/constants/layout";
 
 const ENTRY_DURATION_MS = 550;
 const ENTRY_OFFSET_Y = 40;
 const ENTRY_ROTATION_DEGREES = -2;
 
-interface MatchCardFrameProps extends PropsWithChildren {
-  isPadded?: boolean;
-}
-
 /** The surface of a match card. It rises into position when it mounts, unless Reduce Motion is on. */
-export function MatchCardFrame({ isPadded = false, children }: MatchCardFrameProps): ReactElement {
+export function MatchCardFrame({ children }: PropsWithChildren): ReactElement {
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -28,7 +24,7 @@ export function MatchCardFrame({ isPadded = false, children }: MatchCardFramePro
     progress.set(withTiming(1, { duration: ENTRY_DURATION_MS, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
-  return <Animated.View style={[styles.card, isPadded && styles.padded, entryStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.card, entryStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
@@ -40,5 +36,4 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  padded: { padding: spacing.lg },
 });

@@ -2,15 +2,13 @@ import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Column } from "@/components/Column";
-import { Row } from "@/components/Row";
-import { colors } from "@/constants/colors";
-import { radii, spacing } from "@/constants/layout";
+import { PageDots } from "@/components/PageDots";
+import { spacing } from "@/constants/layout";
 import type { Match } from "@/domain/models/match";
 
 import { MatchCard } from "./MatchCard";
 
 const CARD_GAP = spacing.sm;
-const DOT_SIZE = 6;
 const SCROLL_THROTTLE_MS = 50;
 
 interface MatchCarouselProps {
@@ -46,16 +44,14 @@ export function MatchCarousel({ matches }: MatchCarouselProps): ReactElement {
         ))}
       </ScrollView>
       {hasSeveralMatches && (
-        <Row
+        <PageDots
+          pageCount={matches.length}
+          pageIndex={currentIndex}
           accessible
           role="img"
           aria-label={`Introduction ${currentIndex + 1} of ${matches.length}`}
           style={styles.dots}
-        >
-          {matches.map(({ id }, index) => (
-            <View key={id} style={[styles.dot, index === currentIndex && styles.currentDot]} />
-          ))}
-        </Row>
+        />
       )}
     </Column>
   );
@@ -65,6 +61,4 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.screen },
   cards: { gap: CARD_GAP, paddingHorizontal: spacing.screen },
   dots: { alignSelf: "center" },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.full, backgroundColor: colors.border },
-  currentDot: { width: 3 * DOT_SIZE, backgroundColor: colors.accent },
 });

@@ -1,12 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
+import { Button } from "@/components/Button";
 import { Column } from "@/components/Column";
+import { EmptyState } from "@/components/EmptyState";
+import { UnlitCandleIllustration } from "@/components/illustrations/UnlitCandleIllustration";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import type { Match } from "@/domain/models/match";
+import { fallBackToListedCopy } from "@/hooks/fallBackToListedCopy";
 import { getQueryData } from "@/hooks/getQueryData";
-import type { QueryState } from "@/hooks/useCachedSource";
+import { isDocumentUnavailable } from "@/hooks/isDocumentUnavailable";
+import { useDocument } from "@/hooks/useDocument";
 import { useNow } from "@/hooks/useNow";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
@@ -21,12 +25,9 @@ export function MatchDetailScreen({ navigation, route }: ScreenProps<"MatchDetai
   const { matchId } = route.params;
   const nowMs = useNow();
   const isFocused = useIsFocused();
-  const documentQuery = useRequiredDocument("matches", matchId);
-  // Today's list is stored on the phone, so it supplies the match at once, offline too.
   const listedMatch = getQueryData(useUnansweredMatches(nowMs))?.find(({ id }) => id === matchId);
-  const matchQuery: QueryState<Match> = listedMatch
-    ? { status: "ready", data: listedMatch, isCached: true, retryQuery: documentQuery.retryQuery }
-    : documentQuery;
+  const matchQuery = fallBackToListedCopy(useRequiredDocument("matches", matchId), listedMatch);
+  const summaryQuery = useDocument("profileSummaries", getQueryData(matchQuery)?.userB ?? null);
   const isAnswered = matchQuery.status === "ready" && matchQuery.data.status !== "new";
 
   useEffect(() => {
@@ -35,6 +36,19 @@ export function MatchDetailScreen({ navigation, route }: ScreenProps<"MatchDetai
     }
   }, [isAnswered, isFocused, navigation]);
 
+  if (isDocumentUnavailable(matchQuery) || (!isAnswered && isDocumentUnavailable(summaryQuery))) {
+    return (
+      <Screen title="Introduction">
+        <EmptyState
+          illustration={<UnlitCandleIllustration />}
+          title="This introduction has ended"
+          message="There’s nothing you need to do."
+        >
+          <Button label="Back to Today" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen title="Introduction">
       <QueryView query={matchQuery} skeleton={<MatchCardSkeleton />}>

@@ -7,6 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { SilhouetteIllustration } from "@/components/illustrations/SilhouetteIllustration";
+import { MemberTitle } from "@/components/MemberTitle";
+import { PhotoStatusLabel } from "@/components/PhotoStatusLabel";
 import { Row } from "@/components/Row";
 import { Touchable } from "@/components/Touchable";
 import { colors } from "@/constants/colors";
@@ -22,7 +24,6 @@ const FADE_COLORS = [`${colors.surface}00`, `${colors.surface}40`, `${colors.sur
 const FADE_LOCATIONS = [0, 0.25, 0.55, 1] as const;
 // Faces usually sit above the centre of a portrait.
 const PHOTO_POSITION = { top: "25%", left: "50%" } as const;
-const MAX_TITLE_NAME_LENGTH = 12;
 
 interface MatchPhotoProps {
   summary: ProfileSummary;
@@ -58,9 +59,7 @@ export function MatchPhoto({ summary }: MatchPhotoProps): ReactElement {
         </View>
         <LinearGradient colors={FADE_COLORS} locations={FADE_LOCATIONS} style={styles.caption}>
           <Row>
-            <AppText variant={firstName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"} style={styles.name}>
-              {firstName}, {age}
-            </AppText>
+            <MemberTitle summary={summary} style={styles.name} />
             <Row gap="xs" style={styles.profileHint}>
               <AppText variant="badge">{photos.length > 1 ? `${photos.length} photos` : "Profile"}</AppText>
               <Icon name="chevron-forward" size={sizes.iconSmall} />
@@ -72,12 +71,7 @@ export function MatchPhoto({ summary }: MatchPhotoProps): ReactElement {
         </LinearGradient>
       </Touchable>
       <Row style={styles.overlay}>
-        <Row gap="xs" style={styles.photoLabel}>
-          <Icon name="eye-off-outline" size={sizes.iconSmall} />
-          <AppText variant="badge" style={styles.photoLabelText}>
-            {photo ? "Softened until you meet" : "No photo"}
-          </AppText>
-        </Row>
+        <PhotoStatusLabel hasPhoto={photo !== undefined} />
         <View style={styles.safetyButton}>
           <SafetyButton userId={userId} firstName={firstName} icon="ellipsis-horizontal" />
         </View>
@@ -110,13 +104,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  photoLabel: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.scrim,
-  },
-  photoLabelText: { flexShrink: 1 },
   safetyButton: { borderRadius: radii.full, backgroundColor: colors.scrim },
 });

@@ -21,6 +21,7 @@ import { DeliveryPanel } from "./DeliveryPanel";
 import { EarlierMatchRow } from "./EarlierMatchRow";
 import { MatchCardSkeleton } from "./MatchCardSkeleton";
 import { MatchCarousel } from "./MatchCarousel";
+import { useAvailableMatches } from "./useAvailableMatches";
 import { useMatchDelivery } from "./useMatchDelivery";
 import { useMatchSchedule } from "./useMatchSchedule";
 import { useUnansweredMatches } from "./useUnansweredMatches";
@@ -37,7 +38,7 @@ export function TodayScreen(): ReactElement {
   const timeZone = schedule?.timeZone ?? getDeviceTimeZone();
   const dayStartMs = convertLocalTimeToEpochMs(getLocalDate(nowMs, timeZone), "00:00", timeZone);
   const screenQuery = combineQueries({ schedule: scheduleQuery, matches: matchesQuery });
-  const matches = getQueryData(screenQuery)?.matches ?? [];
+  const matches = useAvailableMatches(getQueryData(screenQuery)?.matches ?? []);
   const todayMatches = matches.filter(({ deliveredAt }) => deliveredAt >= dayStartMs);
   const earlierMatches = matches.filter(({ deliveredAt }) => deliveredAt < dayStartMs);
 

@@ -10,7 +10,7 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { StackHeader } from "@/components/StackHeader";
 import { useSession } from "@/contexts/SessionContext";
-import type { ErrorReason } from "@/domain/ActionError";
+import { isDocumentUnavailable } from "@/hooks/isDocumentUnavailable";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import { ProfileDetails } from "./ProfileDetails";
@@ -22,9 +22,6 @@ const PHOTO_VARIANT_OPTIONS: { value: PhotoVariant; label: string }[] = [
   { value: "blurred", label: "Softened" },
   { value: "original", label: "After you meet" },
 ];
-
-// An expired introduction, a block, a suspension and a deletion must look the same.
-const UNAVAILABLE_REASONS: ErrorReason[] = ["permissionDenied", "notFound"];
 
 /** Shows another member's summary, or the caller's own as a preview. */
 export function MemberProfileScreen({ navigation, route }: ScreenProps<"MemberProfile">): ReactElement {
@@ -42,13 +39,13 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<"MemberPr
     />
   );
 
-  if (summaryQuery.status === "error" && UNAVAILABLE_REASONS.includes(summaryQuery.error.reason)) {
+  if (isDocumentUnavailable(summaryQuery)) {
     return (
       <Screen header={header}>
         <EmptyState
           illustration={<UnlitCandleIllustration />}
           title="This profile isn’t available"
-          message="You can’t see it any more. If something happened, you can still report it with the shield above."
+          message="If something happened, you can still report it with the shield above."
         >
           <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
 import { SilhouetteIllustration } from "@/components/illustrations/SilhouetteIllustration";
-import { Row } from "@/components/Row";
+import { MemberTitle } from "@/components/MemberTitle";
+import { PhotoStatusLabel } from "@/components/PhotoStatusLabel";
 import { colors } from "@/constants/colors";
-import { radii, sizes, spacing } from "@/constants/layout";
+import { radii, spacing } from "@/constants/layout";
 import type { ProfileSummary } from "@/domain/models/profile";
 
 import { PhotoPager } from "./photos/PhotoPager";
@@ -34,19 +34,16 @@ export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): React
         </View>
       )}
       {!(hasPhotos && showsOriginal) && (
-        <Row gap="xs" style={styles.photoStatus}>
-          <Icon name="eye-off-outline" size={sizes.iconSmall} />
-          <AppText variant="badge">{hasPhotos ? "Softened until you meet" : "No photo"}</AppText>
-        </Row>
+        <View style={styles.photoStatus}>
+          <PhotoStatusLabel hasPhoto={hasPhotos} />
+        </View>
       )}
       <LinearGradient
         colors={[colors.transparent, colors.scrim, colors.surface]}
         locations={[0, 0.65, 1]}
         style={styles.caption}
       >
-        <AppText variant="title" role="heading">
-          {summary.firstName}, {summary.age}
-        </AppText>
+        <MemberTitle summary={summary} role="heading" />
         <AppText>{summary.city}</AppText>
       </LinearGradient>
     </View>
@@ -55,16 +52,7 @@ export function ProfileHero({ summary, showsOriginal }: ProfileHeroProps): React
 
 const styles = StyleSheet.create({
   card: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
-  photoStatus: {
-    position: "absolute",
-    top: spacing.md,
-    left: spacing.md,
-    minHeight: 28,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.scrim,
-    pointerEvents: "none",
-  },
+  photoStatus: { position: "absolute", top: spacing.md, left: spacing.md, pointerEvents: "none" },
   caption: {
     position: "absolute",
     right: 0,

@@ -3,8 +3,12 @@ import { Ellipse, Svg } from "react-native-svg";
 
 import { illustrationColors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { Glow } from "./Glow";
+
+// Leaves room for the text and the button of an empty state on a small phone.
+const NARROW_WIDTH = 144;
 
 interface SpotIllustrationProps extends PropsWithChildren {
   glowOpacity?: number;
@@ -12,8 +16,10 @@ interface SpotIllustrationProps extends PropsWithChildren {
 
 /** The canvas of an empty-state drawing: 240 × 200, with a glow behind and a floor shadow at y = 180. */
 export function SpotIllustration({ glowOpacity = 0.8, children }: SpotIllustrationProps): ReactElement {
+  const width = useIsNarrowScreen() ? NARROW_WIDTH : sizes.illustration;
+
   return (
-    <Svg viewBox="0 0 240 200" width={sizes.illustration} height={(sizes.illustration * 200) / 240} aria-hidden>
+    <Svg viewBox="0 0 240 200" width={width} height={(width * 200) / 240} aria-hidden>
       <Glow cx={120} cy={100} r={100} opacity={glowOpacity} />
       <Ellipse cx={120} cy={182} rx={92} ry={7} fill={illustrationColors.shadow} opacity={0.6} />
       {children}

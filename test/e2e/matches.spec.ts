@@ -44,11 +44,11 @@ test("a member receives an introduction and passes", async ({ server, openApp })
 test("a Pro member browses today’s and earlier introductions", async ({ server, openApp }) => {
   const userId = await createMemberWithPhoto(server, 0, { tier: "pro" });
   const senderId = await createMemberWithPhoto(server, 2, { firstName: "Maximiliana-Alexandrina Sophia" });
-  const erasedId = await createMember(server);
+  const hiddenUserId = await createMemberWithPhoto(server, 5, { firstName: "Ravi" });
   server.clock.setTime(Date.now() - 2 * DAY_MS);
-  await createMatch(server, userId, erasedId);
+  await createMatch(server, userId, await createMember(server, { firstName: "Noor" }));
   server.clock.advanceTime({ days: 1 });
-  await createMatch(server, userId, await createMemberWithPhoto(server, 5, { firstName: "Ravi" }));
+  await createMatch(server, userId, hiddenUserId);
   server.clock.advanceTime({ days: 1 });
   await createMatch(server, userId, senderId);
   server.clock.setTime(Date.now());
@@ -63,18 +63,18 @@ test("a Pro member browses today’s and earlier introductions", async ({ server
   await page.getByRole("button", { name: "See the date request" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "today-live-request");
 
-  await server.getCollection("profileSummaries").doc(erasedId).delete();
-  await page.getByText("No longer available").scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: /^Noor/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "today-earlier");
-  await tapButton(page, /No longer available/);
-  await expectText(page, "This introduction has ended.");
-  await captureScreen(page, "match-unavailable");
-  await tapButton(page, "Dismiss");
-  await expect(page.getByText("No longer available")).toHaveCount(0);
-
   await tapButton(page, /^Ravi/);
   await expectText(page, "5 days left to answer");
   await captureScreen(page, "match-detail");
+
+  await server.getCollection("profileSummaries").doc(hiddenUserId).delete();
+  await expectText(page, "This introduction has ended");
+  await captureScreen(page, "match-unavailable");
+  await tapButton(page, "Back to Today");
+  await expectText(page, /^Noor/);
+  await expect(page.getByText("5 days left to answer")).toHaveCount(0);
 });
 
 test("a paused member resumes and finds an empty pool", async ({ server, openApp }) => {

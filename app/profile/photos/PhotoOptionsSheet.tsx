@@ -18,6 +18,8 @@ export function PhotoOptionsSheet({ photo, onClose }: PhotoOptionsSheetProps): R
   const setFirstPhoto = useAction("setFirstProfilePhoto");
   const uploadPhoto = useAction("uploadProfilePhoto");
   const removePhoto = useAction("removeProfilePhoto");
+  const isReplacing = isPicking || uploadPhoto.isPending;
+  const isPending = isReplacing || setFirstPhoto.isPending || removePhoto.isPending;
 
   // The sheet stays open below the picker, because iOS cannot present one while it dismisses a modal.
   function replacePhoto(): void {
@@ -29,6 +31,7 @@ export function PhotoOptionsSheet({ photo, onClose }: PhotoOptionsSheetProps): R
   return (
     <Sheet
       isOpen
+      isPending={isPending}
       onClose={onClose}
       title="Change this photo"
       message="A photo that you replace or remove is deleted from Candlelit."
@@ -41,6 +44,7 @@ export function PhotoOptionsSheet({ photo, onClose }: PhotoOptionsSheetProps): R
             icon="star-outline"
             variant="secondary"
             isPending={setFirstPhoto.isPending}
+            isDisabled={isPending && !setFirstPhoto.isPending}
             onPress={() => setFirstPhoto.runAction({ photoId: photo.id }, { onSuccess: onClose })}
           />
         )}
@@ -48,7 +52,8 @@ export function PhotoOptionsSheet({ photo, onClose }: PhotoOptionsSheetProps): R
           label="Replace"
           icon="image-outline"
           variant="secondary"
-          isPending={isPicking || uploadPhoto.isPending}
+          isPending={isReplacing}
+          isDisabled={isPending && !isReplacing}
           onPress={replacePhoto}
         />
         <Button
@@ -56,6 +61,7 @@ export function PhotoOptionsSheet({ photo, onClose }: PhotoOptionsSheetProps): R
           icon="trash-outline"
           variant="danger"
           isPending={removePhoto.isPending}
+          isDisabled={isPending && !removePhoto.isPending}
           onPress={() => removePhoto.runAction({ photoId: photo.id }, { onSuccess: onClose })}
         />
       </Column>

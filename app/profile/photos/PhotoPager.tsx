@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Row } from "@/components/Row";
+import { PageDots } from "@/components/PageDots";
 import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
 import type { ProfileSummary } from "@/domain/models/profile";
@@ -43,13 +43,7 @@ export function PhotoPager({ summary, showsOriginal, width, height }: PhotoPager
           </View>
         ))}
       </ScrollView>
-      {photos.length > 1 && (
-        <Row gap="xs" style={styles.pageIndicator}>
-          {photos.map(({ id }, index) => (
-            <View key={id} style={[styles.dot, index === pageIndex && styles.currentDot]} />
-          ))}
-        </Row>
-      )}
+      {photos.length > 1 && <PageDots pageCount={photos.length} pageIndex={pageIndex} style={styles.pageIndicator} />}
     </>
   );
 }
@@ -59,12 +53,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: spacing.md,
     right: spacing.md,
-    height: 28,
+    height: spacing.xxl,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     backgroundColor: colors.scrim,
     pointerEvents: "none",
   },
-  dot: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
-  currentDot: { width: 14, backgroundColor: colors.text },
 });

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   label: { flex: 1 },
   input: {
-    ...typography.heading,
+    ...typography.inputLarge,
     width: 56,
     minHeight: sizes.button,
     borderRadius: radii.tile,

@@ -30,5 +30,5 @@ export function FirstNameField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.heading, minHeight: 64 },
+  input: { ...typography.inputLarge, minHeight: 64 },
 });

@@ -11,7 +11,7 @@ import { START_TIME_MS } from "@/test/support/startTime";
 
 import { createMemberBackend, OTHER_USER_ID, USER_ID } from "../support/backends";
 import { pressButton } from "../support/pressButton";
-import { advanceTime, getCurrentRoute, renderApp, setOnline } from "../support/renderApp";
+import { advanceTime, getCurrentRoute, openScreen, renderApp, setOnline } from "../support/renderApp";
 
 const MATCH: Match = {
   id: "match1",
@@ -46,7 +46,7 @@ describe("a match card", () => {
     expect(screen.getByText("Your next introduction arrives in 12:00.")).toBeOnTheScreen();
   });
 
-  it("opens the full profile with softened photos", async () => {
+  it("opens the full profile with blurred photos", async () => {
     await renderApp(createServedBackend([MATCH]));
 
     await pressButton(/See profile/);
@@ -95,22 +95,19 @@ describe("a match card", () => {
     expect(screen.getByText("You need a connection to answer.")).toBeOnTheScreen();
   });
 
-  it("can be dismissed when the candidate's summary is gone", async () => {
-    const backend = createServedBackend([{ userB: "deleted" }]);
-    await renderApp(backend);
+  it("is replaced by the countdown when the candidate's summary is missing", async () => {
+    await renderApp(createServedBackend([{ userB: "deleted" }]));
 
-    await pressButton("Dismiss");
-
-    expect(backend.mockCall("passMatch")).toHaveBeenCalledWith({ matchId: MATCH.id });
+    expect(screen.getByText("One a day, chosen with care.")).toBeOnTheScreen();
   });
 
-  it("shows a denied summary like one that is gone", async () => {
+  it("is replaced by the countdown when the candidate's summary is denied", async () => {
     const backend = createServedBackend([MATCH]);
     backend.setReadFault("profileSummaries", "permissionDenied");
 
     await renderApp(backend);
 
-    expect(screen.getByText("No longer available")).toBeOnTheScreen();
+    expect(screen.getByText("One a day, chosen with care.")).toBeOnTheScreen();
   });
 });
 
@@ -132,6 +129,20 @@ describe("the list of matches", () => {
     await advanceTime(MINUTE_MS);
 
     expect(screen.queryByText("Earlier")).toBeNull();
+  });
+
+  it("omits an earlier match whose candidate's summary is missing", async () => {
+    await renderApp(createServedBackend([{ userB: "deleted", deliveredAt: START_TIME_MS - DAY_MS }]));
+
+    expect(screen.queryByText("Earlier")).toBeNull();
+  });
+
+  it("says that an opened match has ended when its candidate's summary is missing", async () => {
+    await renderApp(createServedBackend([{ userB: "deleted" }]));
+
+    await openScreen("MatchDetail", { matchId: MATCH.id });
+
+    expect(screen.getByText("This introduction has ended")).toBeOnTheScreen();
   });
 
   it("loads a seventh match on request", async () => {
