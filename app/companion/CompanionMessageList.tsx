@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { FlatList, Keyboard, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { MessageBubble } from "@/components/MessageBubble";
 import { spacing } from "@/constants/layout";
@@ -35,11 +35,6 @@ export function CompanionMessageList({
     }
   }, [pendingBody]);
 
-  function selectReply(reply: CompanionMessage): void {
-    Keyboard.dismiss();
-    setSelectedReply(reply);
-  }
-
   function renderMessage(message: CompanionMessage): ReactElement {
     const isReply = message.author === "companion";
     return (
@@ -48,7 +43,7 @@ export function CompanionMessageList({
           variant={isReply ? "companion" : "outgoing"}
           text={message.body}
           accessibilityLabel={`${isReply ? "Companion" : "You"}: ${message.body}`}
-          onPress={isReply ? () => selectReply(message) : undefined}
+          onPress={isReply ? () => setSelectedReply(message) : undefined}
         />
       </View>
     );

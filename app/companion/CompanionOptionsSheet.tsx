@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { Button } from "@/components/Button";
+import { Column } from "@/components/Column";
+import { FooterAction } from "@/components/FooterAction";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
-
-import { ClearChatActions } from "./ClearChatActions";
+import { useAction } from "@/hooks/useAction";
 
 const DISCLOSURE = "It’s an AI, not a person or a therapist. Tap any of its replies to copy or report it.";
 
@@ -17,6 +19,7 @@ interface CompanionOptionsSheetProps {
 
 export function CompanionOptionsSheet({ dateId, canUpgradeModel, onClose }: CompanionOptionsSheetProps): ReactElement {
   const navigation = useNavigation();
+  const { runAction, isPending, error } = useAction("clearCompanionChat");
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const clearedScope =
     dateId === null ? "This chat and your companion chats about dates are" : "Your chat about this date is";
@@ -29,6 +32,7 @@ export function CompanionOptionsSheet({ dateId, canUpgradeModel, onClose }: Comp
   return (
     <Sheet
       isOpen
+      isPending={isPending}
       onClose={onClose}
       title={isConfirmingClear ? "Clear the chat?" : "Your companion"}
       message={
@@ -36,7 +40,16 @@ export function CompanionOptionsSheet({ dateId, canUpgradeModel, onClose }: Comp
       }
     >
       {isConfirmingClear ? (
-        <ClearChatActions dateId={dateId} onClose={onClose} />
+        <Column gap="sm">
+          <FooterAction
+            label="Yes, clear it"
+            variant="danger"
+            onPress={() => runAction({ dateId }, { onSuccess: onClose })}
+            isPending={isPending}
+            error={error}
+          />
+          <Button label="Not now" variant="secondary" onPress={onClose} />
+        </Column>
       ) : (
         <ListGroup>
           <ListRow

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/IconButton";
@@ -24,16 +24,11 @@ export function CompanionToolbar({ dateId }: CompanionToolbarProps): ReactElemen
   const modelTier = useTierLimits()?.modelTier;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <Row style={styles.toolbar}>
         <Badge tone="primary" icon="sparkles" label={modelTier === undefined ? "AI" : MODEL_LABELS[modelTier]} />
-        <IconButton icon="ellipsis-horizontal" label="Companion options" onPress={openSheet} />
+        <IconButton icon="ellipsis-horizontal" label="Companion options" onPress={() => setIsSheetOpen(true)} />
       </Row>
       {isSheetOpen && (
         <CompanionOptionsSheet

@@ -7,9 +7,9 @@ import type { PlannedDate } from "@/domain/models/plannedDate";
 import { getOtherFirstName } from "@/domain/participants";
 import type { EpochMs } from "@/domain/time";
 import { getQueryData } from "@/hooks/getQueryData";
-import { useDocument } from "@/hooks/useDocument";
 import { useNow } from "@/hooks/useNow";
 
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
 import { CompanionChat } from "./CompanionChat";
 
@@ -33,7 +33,7 @@ export function DateCompanionScreen({ route }: ScreenProps<"DateCompanion">): Re
   const { dateId } = route.params;
   const { userId } = useSession();
   const nowMs = useNow();
-  const plannedDate = getQueryData(useDocument("dates", dateId));
+  const plannedDate = getQueryData(usePlannedDate(dateId));
 
   return (
     <CompanionChat

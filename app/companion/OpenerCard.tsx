@@ -7,8 +7,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Row";
 import { spacing } from "@/constants/layout";
-
-import { useCopyText } from "./useCopyText";
+import { useCopyText } from "@/hooks/useCopyText";
 
 const STAGGER_DELAY_MS = 110;
 

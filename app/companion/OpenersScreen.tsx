@@ -12,8 +12,8 @@ import type { Quota } from "@/domain/quota";
 import { combineQueries } from "@/hooks/combineQueries";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useDocument } from "@/hooks/useDocument";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
 import { OpenerList } from "./OpenerList";
 import { OpenersSkeleton } from "./OpenersSkeleton";
@@ -29,7 +29,7 @@ export function OpenersScreen({ route }: ScreenProps<"Openers">): ReactElement {
   const { dateId } = route.params;
   const { userId } = useSession();
   const query = combineQueries({
-    plannedDate: useRequiredDocument("dates", dateId),
+    plannedDate: usePlannedDate(dateId),
     openerSet: useDocument("openers", getOpenerSetId(dateId, userId)),
   });
   const { draftOpeners, draftedOpeners, isPending, error, quota, exhaustedQuota, dismissLimit } =

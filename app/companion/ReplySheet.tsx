@@ -5,8 +5,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import type { CompanionMessage } from "@/domain/models/companion";
-
-import { useCopyText } from "./useCopyText";
+import { useCopyText } from "@/hooks/useCopyText";
 
 interface ReplySheetProps {
   reply: CompanionMessage;

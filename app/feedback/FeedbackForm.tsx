@@ -1,7 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
 
 import { Column } from "@/components/Column";
 import { ConfirmationSheet } from "@/components/ConfirmationSheet";
@@ -47,15 +46,12 @@ export function FeedbackForm({ header, plannedDate, otherFirstName, onSubmit, ta
   const hasFieldErrors = formState.isSubmitted && !formState.isValid;
 
   const submitAnswers = handleSubmit(onSubmit);
-  const requestConfirmation = handleSubmit(() => {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  });
+  const requestConfirmation = handleSubmit(() => setIsConfirming(true));
 
   const footer = (
     <FooterAction
       label="Send feedback"
-      hint={hasFieldErrors ? "Check your answers above." : `${otherFirstName} never sees your answers.`}
+      hint={hasFieldErrors ? "Check your answers above." : `Your answers are never shown to ${otherFirstName}.`}
       onPress={() => void (warnings.length > 0 ? requestConfirmation() : submitAnswers())}
       isPending={task.isPending}
       error={isConfirming ? null : task.error}

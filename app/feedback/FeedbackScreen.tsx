@@ -7,17 +7,16 @@ import { QueryScreen } from "@/components/QueryScreen";
 import { Screen } from "@/components/Screen";
 import { useSession } from "@/contexts/SessionContext";
 import type { FeedbackAnswers } from "@/domain/actions/feedbackActions";
-import { acceptsFeedback, type Feedback } from "@/domain/models/feedback";
+import { getOtherNameAsObject } from "@/domain/formerMembers";
+import { acceptsFeedback, type Feedback, getFeedbackId } from "@/domain/models/feedback";
 import type { PlannedDate } from "@/domain/models/plannedDate";
-import { getOtherFirstName } from "@/domain/participants";
 import { combineQueries } from "@/hooks/combineQueries";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useAction } from "@/hooks/useAction";
-import { useQuery } from "@/hooks/useQuery";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
-import { buildFeedbackQuery } from "@/services/queries/feedbackQueries";
+import { useDocument } from "@/hooks/useDocument";
 
 import { OtherMemberHeader } from "../dates/OtherMemberHeader";
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
 import { FeedbackForm } from "./FeedbackForm";
 import { FeedbackSummary } from "./FeedbackSummary";
@@ -28,15 +27,15 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<"Feedback">): 
   const { dateId } = route.params;
   const { userId } = useSession();
   const query = combineQueries({
-    plannedDate: useRequiredDocument("dates", dateId),
-    storedFeedback: useQuery(buildFeedbackQuery(userId, dateId)),
+    plannedDate: usePlannedDate(dateId),
+    storedFeedback: useDocument("feedback", getFeedbackId(dateId, userId)),
   });
   const submission = useAction("submitFeedback");
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [returnedFeedback, setReturnedFeedback] = useState<Feedback | null>(null);
 
   // Either can arrive first: the action's response also waits for the model to read the notes.
-  const feedback = getQueryData(query)?.storedFeedback[0] ?? returnedFeedback;
+  const feedback = getQueryData(query)?.storedFeedback ?? returnedFeedback;
   const isRevealDue = hasSubmitted && feedback?.met === true;
 
   useEffect(() => {
@@ -51,8 +50,8 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<"Feedback">): 
   }
 
   function renderContent({ plannedDate }: { plannedDate: PlannedDate }): ReactElement {
-    const header = <OtherMemberHeader title={TITLE} participants={plannedDate} />;
-    const dateProps = { header, plannedDate, otherFirstName: getOtherFirstName(plannedDate, userId) };
+    const header = <OtherMemberHeader title={TITLE} participants={plannedDate} closesOnBlock={false} />;
+    const dateProps = { header, plannedDate, otherFirstName: getOtherNameAsObject(plannedDate, userId) };
 
     if (isRevealDue) {
       return <Screen />;

@@ -12,8 +12,10 @@ import { ListRow } from "@/components/ListRow";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
+import { isFormerMember } from "@/domain/formerMembers";
 import { type Feedback, MAX_RATING } from "@/domain/models/feedback";
 import type { PlannedDate } from "@/domain/models/plannedDate";
+import { getOtherUserId } from "@/domain/participants";
 
 import { RatingCandle } from "./RatingCandle";
 import { getRatingLabel, RATINGS } from "./ratingLabels";
@@ -29,7 +31,9 @@ export function FeedbackSummary({ header, plannedDate, otherFirstName, feedback 
   const navigation = useNavigation();
   const { dateId, met, rating, again, notes } = feedback;
 
-  const footer = met ? (
+  const canRevealPhoto = met && !isFormerMember(plannedDate, getOtherUserId(plannedDate, feedback.userId));
+
+  const footer = canRevealPhoto ? (
     <Button label={`See ${otherFirstName}’s photo`} onPress={() => navigation.navigate("PhotoReveal", { dateId })} />
   ) : (
     <Button

@@ -2,7 +2,6 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/Button";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
@@ -10,14 +9,12 @@ import { colors, illustrationColors } from "@/constants/colors";
 import { useSession } from "@/contexts/SessionContext";
 import { formatShortDate } from "@/domain/formatTime";
 import type { PlannedDate } from "@/domain/models/plannedDate";
-import { getOtherFirstName, getOtherUserId } from "@/domain/participants";
-import { getQueryData } from "@/hooks/getQueryData";
-import { useQuery } from "@/hooks/useQuery";
-import { useRequiredDocument } from "@/hooks/useRequiredDocument";
-import { buildDateConversationQuery } from "@/services/queries/dateQueries";
+import { getOtherUserId } from "@/domain/participants";
 
 import { OtherMemberHeader } from "../dates/OtherMemberHeader";
+import { usePlannedDate } from "../dates/usePlannedDate";
 import type { ScreenProps } from "../navigation/routes";
+import { RevealActions } from "./RevealActions";
 import { RevealContent } from "./RevealContent";
 import { RevealSkeleton } from "./RevealSkeleton";
 
@@ -25,20 +22,10 @@ function formatTitle({ venue, startAt }: PlannedDate): string {
   return `${venue.name} · ${formatShortDate(startAt, venue.timeZone)}`;
 }
 
-export function PhotoRevealScreen({ route, navigation }: ScreenProps<"PhotoReveal">): ReactElement {
+export function PhotoRevealScreen({ route }: ScreenProps<"PhotoReveal">): ReactElement {
   const { dateId } = route.params;
   const { userId } = useSession();
-  const dateQuery = useRequiredDocument("dates", dateId);
-  const conversation = getQueryData(useQuery(buildDateConversationQuery(userId, dateId)))?.[0];
-
-  function openChats(): void {
-    navigation.popTo("MemberTabs", { screen: "Chats" });
-  }
-
-  function openThread(conversationId: string): void {
-    openChats();
-    navigation.navigate("ChatThread", { conversationId });
-  }
+  const dateQuery = usePlannedDate(dateId);
 
   const header = (
     <>
@@ -51,18 +38,7 @@ export function PhotoRevealScreen({ route, navigation }: ScreenProps<"PhotoRevea
     </>
   );
 
-  const footer = conversation?.open ? (
-    <>
-      <Button
-        label={`Message ${getOtherFirstName(conversation, userId)}`}
-        icon="chatbubble"
-        onPress={() => openThread(conversation.id)}
-      />
-      <Button label="Go to chats" variant="text" onPress={openChats} />
-    </>
-  ) : (
-    <Button label="Go to chats" variant="secondary" onPress={openChats} />
-  );
+  const footer = dateQuery.status === "ready" && <RevealActions plannedDate={dateQuery.data} />;
 
   return (
     <Screen header={header} footer={footer}>

@@ -5,15 +5,12 @@ import { EmptyState } from "@/components/EmptyState";
 import { UnlitCandleIllustration } from "@/components/illustrations/UnlitCandleIllustration";
 import { QueryView } from "@/components/QueryView";
 import { spacing } from "@/constants/layout";
-import type { ErrorReason } from "@/domain/ActionError";
+import { isDocumentUnavailable } from "@/hooks/isDocumentUnavailable";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import { NoPhotoScene } from "./NoPhotoScene";
 import { RevealScene } from "./RevealScene";
 import { RevealSkeleton } from "./RevealSkeleton";
-
-/** A block denies the summary, and a suspension or deletion removes it. The screen does not tell them apart. */
-const UNAVAILABLE_REASONS: ErrorReason[] = ["permissionDenied", "notFound"];
 
 interface RevealContentProps {
   otherUserId: string;
@@ -22,7 +19,7 @@ interface RevealContentProps {
 export function RevealContent({ otherUserId }: RevealContentProps): ReactElement {
   const summaryQuery = useRequiredDocument("profileSummaries", otherUserId);
 
-  if (summaryQuery.status === "error" && UNAVAILABLE_REASONS.includes(summaryQuery.error.reason)) {
+  if (isDocumentUnavailable(summaryQuery)) {
     return (
       <EmptyState
         illustration={<UnlitCandleIllustration />}

@@ -41,6 +41,18 @@ describe("FeedbackScreen", () => {
     expect(backend.mockCall("submitFeedback")).toHaveBeenCalledWith(ANSWERS);
   });
 
+  it("stays open, with no discard prompt, after a block", async () => {
+    await openFeedback("completed");
+    await fireEventAsync.changeText(screen.getByLabelText(NOTES_LABEL), ANSWERS.notes);
+
+    await pressButton("Safety");
+    await pressButton(/Block Theo/);
+    await pressButton("Block");
+
+    expect(getCurrentRoute()?.name).toBe("Feedback");
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+  });
+
   it("marks a missing rating", async () => {
     await openFeedback("completed");
     await selectOption("We met");
