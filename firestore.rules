@@ -158,7 +158,8 @@ service cloud.firestore {
 
     match /readMarkers/{markerId} {
       function isValidMarker(marker) {
-        return hasExactFields(['userId', 'conversationId', 'readAt'])
+        return marker.keys().hasOnly(['userId', 'conversationId', 'readAt', 'isUnread'])
+          && marker.get('isUnread', false) == false
           && markerId == marker.conversationId + '_' + marker.userId
           && marker.readAt is number
           && isParticipant(getData('conversations', marker.conversationId));

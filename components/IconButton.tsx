@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
 
-import { CountBadge } from "./CountBadge";
+import { CountBadge, formatBadgeCount } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -15,6 +15,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   badgeCount?: number;
+  maxBadgeCount?: number;
   isDisabled?: boolean;
 }
 
@@ -24,18 +25,19 @@ export function IconButton({
   onPress,
   color = "text",
   badgeCount = 0,
+  maxBadgeCount,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       onPress={onPress}
       disabled={isDisabled}
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={badgeCount > 0 ? `${label}, ${formatBadgeCount(badgeCount, maxBadgeCount)} new` : label}
       style={styles.button}
     >
       <Icon name={icon} color={isDisabled ? "border" : color} size={sizes.iconLarge} />
       <View style={styles.badge}>
-        <CountBadge count={badgeCount} />
+        <CountBadge count={badgeCount} maxCount={maxBadgeCount} />
       </View>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
+import { MAX_DISPLAYED_UNREAD_COUNT } from "@/services/queries/notificationQueries";
 
 import { useUnreadNotifications } from "./useUnreadNotifications";
 
@@ -14,6 +15,7 @@ export function NotificationsButton(): ReactElement {
       icon="notifications-outline"
       label="Notifications"
       badgeCount={unreadCount}
+      maxBadgeCount={MAX_DISPLAYED_UNREAD_COUNT}
       onPress={() => navigation.navigate("Notifications")}
     />
   );

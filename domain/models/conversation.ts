@@ -24,10 +24,12 @@ export interface Message {
   unsent: boolean;
 }
 
-/** `readMarkers/{conversationId}_{userId}`, written by its owner. */
+/** `readMarkers/{conversationId}_{userId}`, private to its owner. An optional field is absent until its first write. */
 export interface ReadMarker {
   userId: string;
   conversationId: string;
   /** The `sentAt` of the newest message that the user has seen. */
-  readAt: EpochMs;
+  readAt?: EpochMs;
+  /** Set by `handleMessageWrite` and cleared by the owner, so that a query can select the unread conversations. */
+  isUnread?: boolean;
 }

@@ -2,6 +2,7 @@ import type { QuerySpec } from "../backend/Backend";
 
 const CONVERSATION_PAGE_SIZE = 30;
 const MESSAGE_PAGE_SIZE = 50;
+const MAX_IN_FILTER_SIZE = 30;
 
 export function buildConversationsQuery(userId: string): QuerySpec<"conversations"> {
   return {
@@ -12,13 +13,27 @@ export function buildConversationsQuery(userId: string): QuerySpec<"conversation
   };
 }
 
-/** The newest markers, which include those of the read conversations on the first page of `buildConversationsQuery`. */
-export function buildReadMarkersQuery(userId: string): QuerySpec<"readMarkers"> {
+export function buildUnreadMarkersQuery(userId: string): QuerySpec<"readMarkers"> {
   return {
     collection: "readMarkers",
-    filters: [["userId", "==", userId]],
-    orderBy: ["readAt", "desc"],
-    limit: CONVERSATION_PAGE_SIZE,
+    filters: [
+      ["userId", "==", userId],
+      ["isUnread", "==", true],
+    ],
+    limit: MAX_IN_FILTER_SIZE,
+  };
+}
+
+/** Selects those of `conversationIds` that are closed. */
+export function buildClosedConversationsQuery(userId: string, conversationIds: string[]): QuerySpec<"conversations"> {
+  return {
+    collection: "conversations",
+    filters: [
+      ["memberIds", "array-contains", userId],
+      ["id", "in", conversationIds],
+      ["open", "==", false],
+    ],
+    limit: MAX_IN_FILTER_SIZE,
   };
 }
 

@@ -2,8 +2,8 @@ import type { QuerySpec } from "../backend/Backend";
 
 const PAGE_SIZE = 20;
 
-// One more than a badge displays.
-const UNREAD_LIMIT = 10;
+/** Every launch reads one more unread notification than this, so it is part of the read budget of Today. */
+export const MAX_DISPLAYED_UNREAD_COUNT = 3;
 
 export function buildNotificationsQuery(userId: string): QuerySpec<"notifications"> {
   return {
@@ -16,5 +16,5 @@ export function buildNotificationsQuery(userId: string): QuerySpec<"notification
 
 export function buildUnreadNotificationsQuery(userId: string): QuerySpec<"notifications"> {
   const query = buildNotificationsQuery(userId);
-  return { ...query, filters: [...query.filters, ["isRead", "==", false]], limit: UNREAD_LIMIT };
+  return { ...query, filters: [...query.filters, ["isRead", "==", false]], limit: MAX_DISPLAYED_UNREAD_COUNT + 1 };
 }

@@ -29,6 +29,10 @@ describe("readMarkers", () => {
     await assertFails(saveMarker("theo", "maya"));
   });
 
+  it("allows the owner to clear isUnread", async () => {
+    await assertSucceeds(saveMarker("maya", "maya", { isUnread: false }));
+  });
+
   it("denies a marker under another member's id", async () => {
     await assertFails(saveMarker("theo", "maya", { userId: "theo" }));
   });
@@ -37,7 +41,7 @@ describe("readMarkers", () => {
     await assertFails(saveMarker("outsider", "outsider"));
   });
 
-  it.each([{ readAt: "now" }, { note: "text" }])("denies a marker with %j", async (overrides) => {
+  it.each([{ readAt: "now" }, { note: "text" }, { isUnread: true }])("denies a marker with %j", async (overrides) => {
     await assertFails(saveMarker("maya", "maya", overrides));
   });
 

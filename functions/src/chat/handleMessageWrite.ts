@@ -1,5 +1,6 @@
 import type { Transaction } from "firebase-admin/firestore";
 
+import { getReadMarkerId } from "../../../domain/chat";
 import type { Conversation, Message } from "../../../domain/models/conversation";
 import type { ServerContext } from "../core/context";
 import { listData } from "../core/documents";
@@ -56,6 +57,9 @@ export async function handleMessageWrite(context: ServerContext, messageId: stri
       transaction.update(context.getCollection("conversations").doc(conversation.id), { lastMessage, lastActivityAt });
     }
     if (notification) {
+      const { userId } = notification;
+      const markerRef = context.getCollection("readMarkers").doc(getReadMarkerId(conversation.id, userId));
+      transaction.set(markerRef, { userId, conversationId: conversation.id, isUnread: true }, { merge: true });
       transaction.set(context.getCollection("notifications").doc(notification.id), notification);
     }
   });

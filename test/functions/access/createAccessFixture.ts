@@ -86,7 +86,7 @@ async function createMeeting(server: TestServer, venue: Venue) {
   const { dateId, conversationId } = await createCompletedDate(server, { ...members, venue });
   await submitFeedback(server, "owner", dateId, { notes: PRIVATE_TEXT });
   await createMessage(server, conversationId, "owner", "Hello");
-  const readMarker = { userId: "owner", conversationId, readAt: 0 };
+  const readMarker = { userId: "owner", conversationId, readAt: 0, isUnread: false };
   await server.getCollection("readMarkers").doc(`${conversationId}_owner`).set(readMarker);
 }
 

@@ -102,3 +102,23 @@ describe("handleMessageWrite: notification", () => {
     expect(await listDocuments(server, "notifications")).toEqual([]);
   });
 });
+
+describe("handleMessageWrite: read marker", () => {
+  const MARKER_ID = "conversation-1_maya";
+
+  it("marks the conversation unread for the recipient only", async () => {
+    await createMessage(server, CONVERSATION_ID, "theo", "Hello");
+
+    expect(await listDocuments(server, "readMarkers")).toEqual([
+      { userId: "maya", conversationId: CONVERSATION_ID, isUnread: true },
+    ]);
+  });
+
+  it("does not mark a message unread if the recipient read it before the trigger ran", async () => {
+    await server.firestore.doc(`readMarkers/${MARKER_ID}`).set({ readAt: START_TIME_MS, isUnread: false });
+
+    await createMessage(server, CONVERSATION_ID, "theo", "Hello");
+
+    expect(await getDocument(server, "readMarkers", MARKER_ID)).toMatchObject({ isUnread: false });
+  });
+});
