@@ -44,7 +44,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<"Suspended">): React
         message={describeEffects(user)}
       >
         <AppText variant="caption" color="textMuted" align="center">
-          If you think we’ve made a mistake, write to{"\n"}
+          Think we’ve got it wrong? Write to{"\n"}
           <AppText variant="captionStrong">{SUPPORT_EMAIL}</AppText>
         </AppText>
       </EmptyState>

@@ -11,6 +11,7 @@ import { TabHeader } from "@/components/TabHeader";
 import { useSession } from "@/contexts/SessionContext";
 import type { ArticleSubmission } from "@/domain/models/review";
 import { ARTICLE_ID_PREFIX } from "@/domain/partnerSchemas";
+import { getQueryData } from "@/hooks/getQueryData";
 import { type PagedQueryState, usePagedQuery } from "@/hooks/usePagedQuery";
 import { buildOwnArticlesQuery } from "@/services/queries/reviewQueries";
 
@@ -27,7 +28,14 @@ export function CoachArticlesScreen(): ReactElement {
   const drafts = useArticleDrafts();
   const articles = usePagedQuery(buildOwnArticlesQuery(useSession().userId)) as PagedQueryState<ArticleSubmission>;
   const isAwaitingApproval = coach !== null && coach.reviewStatus !== "approved";
-  const openEditor = (articleId: string): void => navigation.navigate("ArticleEditor", { articleId });
+
+  function findSubmission(articleId: string): ArticleSubmission | undefined {
+    return getQueryData(articles)?.find(({ id }) => id === articleId);
+  }
+
+  function openEditor(articleId: string): void {
+    navigation.navigate("ArticleEditor", { articleId, submission: findSubmission(articleId) });
+  }
 
   const listHeader = (isAwaitingApproval || drafts.length > 0) && (
     <>
@@ -43,7 +51,7 @@ export function CoachArticlesScreen(): ReactElement {
         <OwnArticleCard
           key={articleId}
           content={content}
-          badge={{ label: "Draft", icon: "create-outline" }}
+          badge={{ label: findSubmission(articleId) ? "Unsent edit" : "Draft", icon: "create-outline" }}
           onPress={() => openEditor(articleId)}
         />
       ))}

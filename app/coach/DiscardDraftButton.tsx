@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { Column } from "@/components/Column";
+import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { IconButton } from "@/components/IconButton";
-import { Sheet } from "@/components/Sheet";
 
 interface DiscardDraftButtonProps {
   onDiscard: () => void;
@@ -21,17 +19,15 @@ export function DiscardDraftButton({ onDiscard }: DiscardDraftButtonProps): Reac
   return (
     <>
       <IconButton icon="trash-outline" label="Discard" onPress={() => setIsSheetOpen(true)} />
-      <Sheet
+      <ConfirmationSheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
         title="Discard this draft?"
         message="Anything you haven’t sent for review will be lost."
-      >
-        <Column gap="sm">
-          <Button label="Discard draft" variant="danger" onPress={discardDraft} />
-          <Button label="Keep writing" variant="secondary" onPress={closeSheet} />
-        </Column>
-      </Sheet>
+        confirmLabel="Discard draft"
+        cancelLabel="Keep writing"
+        onConfirm={discardDraft}
+      />
     </>
   );
 }

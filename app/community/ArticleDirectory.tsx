@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { QuillIllustration } from "@/components/illustrations/QuillIllustration";
 import { PageSkeleton } from "@/components/PageSkeleton";
 import { QueryList } from "@/components/QueryList";
-import { spacing } from "@/constants/layout";
 import { ARTICLE_TOPICS, type ArticleTopic } from "@/domain/models/coach";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { buildListedArticlesQuery } from "@/services/queries/communityQueries";
 
 import { ArticleCard } from "./ArticleCard";
 import { TOPIC_LABELS } from "./articleLabels";
+import { FilterBar } from "./FilterBar";
 
 export function ArticleDirectory(): ReactElement {
   const [selectedTopic, setSelectedTopic] = useState<ArticleTopic | null>(null);
@@ -21,19 +19,13 @@ export function ArticleDirectory(): ReactElement {
 
   return (
     <>
-      <View role="radiogroup" aria-label="Topic">
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.topics}>
-          {[null, ...ARTICLE_TOPICS].map((topic) => (
-            <Chip
-              key={topic}
-              role="radio"
-              label={topic === null ? "All" : TOPIC_LABELS[topic]}
-              isSelected={topic === selectedTopic}
-              onPress={() => setSelectedTopic(topic)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <FilterBar
+        label="Topic"
+        values={ARTICLE_TOPICS}
+        valueLabels={TOPIC_LABELS}
+        selectedValue={selectedTopic}
+        onChange={setSelectedTopic}
+      />
       <QueryList
         query={articles}
         renderItem={(article, index) => <ArticleCard article={article} isFeatured={index === 0} />}
@@ -54,7 +46,3 @@ export function ArticleDirectory(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  topics: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-});

@@ -5,17 +5,22 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { getQueryData } from "@/hooks/getQueryData";
+import { isDocumentUnavailable } from "@/hooks/isDocumentUnavailable";
 import { useDocument } from "@/hooks/useDocument";
 import { useRequiredDocument } from "@/hooks/useRequiredDocument";
 
 import type { ScreenProps } from "../navigation/routes";
 import { ArticlePage } from "./ArticlePage";
 import { CoachCard } from "./CoachCard";
+import { UnlistedScreen } from "./UnlistedScreen";
 
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
   const articleQuery = useRequiredDocument("articles", route.params.articleId);
   const coach = getQueryData(useDocument("coaches", getQueryData(articleQuery)?.coachId ?? null));
 
+  if (isDocumentUnavailable(articleQuery)) {
+    return <UnlistedScreen title="Article" />;
+  }
   return (
     <Screen title="Article">
       <QueryView query={articleQuery} skeleton={<PageSkeleton />}>

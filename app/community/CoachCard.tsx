@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/AppText";
 import { MediaCard } from "@/components/MediaCard";
 import type { Coach } from "@/domain/models/coach";
 
+import { TOPIC_LABELS } from "./articleLabels";
 import { CoachMonogram } from "./CoachMonogram";
 
 interface CoachCardProps {
@@ -19,6 +21,10 @@ export function CoachCard({ coach }: CoachCardProps): ReactElement {
       title={coach.name}
       caption={coach.headline}
       onPress={() => navigation.navigate("CoachDetail", { coachId: coach.id })}
-    />
+    >
+      <AppText variant="badge" color="accent">
+        {coach.topics.map((topic) => TOPIC_LABELS[topic]).join(" · ")}
+      </AppText>
+    </MediaCard>
   );
 }

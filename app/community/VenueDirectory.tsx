@@ -4,11 +4,14 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ShopfrontIllustration } from "@/components/illustrations/ShopfrontIllustration";
 import { QueryList } from "@/components/QueryList";
+import { VENUE_TYPE_LABELS } from "@/domain/optionLabels";
+import { VENUE_TYPES } from "@/domain/options";
 import type { VenueFilter } from "@/services/queries/venueDirectoryQueries";
 
+import { FilterBar } from "./FilterBar";
+import { PriceFilter } from "./PriceFilter";
 import { useNearbyVenues } from "./useNearbyVenues";
 import { VenueDirectoryCard } from "./VenueDirectoryCard";
-import { VenueFilterBar } from "./VenueFilterBar";
 
 const EMPTY_FILTER: VenueFilter = { type: null, priceBand: null };
 
@@ -20,7 +23,15 @@ export function VenueDirectory(): ReactElement {
 
   return (
     <>
-      <VenueFilterBar filter={filter} onChange={setFilter} />
+      <FilterBar
+        label="Kind of place"
+        values={VENUE_TYPES}
+        valueLabels={VENUE_TYPE_LABELS}
+        selectedValue={filter.type}
+        onChange={(type) => setFilter({ ...filter, type })}
+      >
+        <PriceFilter priceBand={filter.priceBand} onChange={(priceBand) => setFilter({ ...filter, priceBand })} />
+      </FilterBar>
       <QueryList
         query={venues}
         renderItem={(venue) => <VenueDirectoryCard venue={venue} />}

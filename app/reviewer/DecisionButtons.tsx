@@ -27,7 +27,12 @@ export function DecisionButtons({ secondaryButton, mainButton, error = null }: D
         </AppText>
       )}
       <Row gap="md">
-        <Button variant="secondary" {...secondaryButton} isDisabled={!isOnline} style={styles.secondary} />
+        <Button
+          variant="secondary"
+          {...secondaryButton}
+          isDisabled={!isOnline || mainButton.isPending}
+          style={styles.secondary}
+        />
         <Button {...mainButton} isDisabled={!isOnline} style={styles.main} />
       </Row>
     </>

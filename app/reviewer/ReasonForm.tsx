@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { object } from "yup";
 
 import { AppText } from "@/components/AppText";
@@ -22,7 +22,7 @@ interface ReasonFormProps extends PropsWithChildren {
   heading: string;
   /** Says who will read the reason. */
   hint: string;
-  /** Sentences that a tap appends, by the label of their chip. */
+  /** Sentences that a tap appends or removes, by the label of their chip. */
   suggestions: Record<string, string>;
   submitLabel: string;
   onSubmit: (reason: string) => void;
@@ -45,6 +45,7 @@ export function ReasonForm({
 }: ReasonFormProps): ReactElement {
   const navigation = useNavigation();
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { reason: "" } });
+  const typedReason = useWatch({ control: form.control, name: "reason" });
   const submitForm = form.handleSubmit(({ reason }) => onSubmit(reason));
 
   // An effect, so that the guard has been released before the screen is removed.
@@ -54,9 +55,10 @@ export function ReasonForm({
     }
   }, [isSubmitted, navigation]);
 
-  function appendSentence(sentence: string): void {
-    const reason = `${form.getValues("reason")} ${sentence}`.trim();
-    form.setValue("reason", reason, { shouldDirty: true, shouldValidate: true });
+  function toggleSentence(sentence: string): void {
+    const parts = typedReason.includes(sentence) ? typedReason.split(sentence) : [typedReason, sentence];
+    const reason = parts.map((part) => part.trim()).join(" ");
+    form.setValue("reason", reason.trim(), { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -87,7 +89,14 @@ export function ReasonForm({
       <Section title="Common reasons">
         <Row isWrapping>
           {Object.entries(suggestions).map(([label, sentence]) => (
-            <Chip key={label} icon="add" label={label} onPress={() => appendSentence(sentence)} />
+            <Chip
+              key={label}
+              role="checkbox"
+              icon="add"
+              label={label}
+              isSelected={typedReason.includes(sentence)}
+              onPress={() => toggleSentence(sentence)}
+            />
           ))}
         </Row>
       </Section>

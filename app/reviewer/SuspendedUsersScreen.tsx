@@ -1,40 +1,26 @@
 import { type ReactElement, useState } from "react";
 
-import { ConfirmationSheet } from "@/components/ConfirmationSheet";
 import { EmptyState } from "@/components/EmptyState";
 import { EmptyTableIllustration } from "@/components/illustrations/EmptyTableIllustration";
 import { QueryList } from "@/components/QueryList";
 import { Screen } from "@/components/Screen";
-import { useShowToast } from "@/contexts/ToastContext";
-import { useAction } from "@/hooks/useAction";
+import type { Suspension } from "@/domain/models/review";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { buildSuspensionsQuery } from "@/services/queries/reviewQueries";
 
+import { LiftSuspensionSheet } from "./LiftSuspensionSheet";
 import { SuspensionCard } from "./SuspensionCard";
 
 export function SuspendedUsersScreen(): ReactElement {
-  const showToast = useShowToast();
   const suspensions = usePagedQuery(buildSuspensionsQuery());
-  const liftSuspension = useAction("liftSuspension");
-  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
-
-  function handleLifted(): void {
-    setSelectedUserId(null);
-    showToast("Suspension lifted.");
-  }
-
-  function liftSelectedSuspension(): void {
-    if (selectedUserId !== null) {
-      liftSuspension.runAction({ userId: selectedUserId }, { onSuccess: handleLifted });
-    }
-  }
+  const [selectedSuspension, setSelectedSuspension] = useState<Suspension | null>(null);
 
   return (
     <Screen title="Suspended accounts" isScrollable={false}>
       <QueryList
         query={suspensions}
         renderItem={(suspension) => (
-          <SuspensionCard suspension={suspension} onLift={() => setSelectedUserId(suspension.userId)} />
+          <SuspensionCard suspension={suspension} onLift={() => setSelectedSuspension(suspension)} />
         )}
         getItemKey={({ userId }) => userId}
         emptyState={
@@ -45,16 +31,9 @@ export function SuspendedUsersScreen(): ReactElement {
           />
         }
       />
-      <ConfirmationSheet
-        isOpen={selectedUserId !== null}
-        onClose={() => setSelectedUserId(null)}
-        title="Lift this suspension?"
-        message="Their profile, listings and chats come back at once. Cancelled dates stay cancelled."
-        confirmLabel="Yes, lift it"
-        onConfirm={liftSelectedSuspension}
-        task={liftSuspension}
-        isDestructive={false}
-      />
+      {selectedSuspension && (
+        <LiftSuspensionSheet suspension={selectedSuspension} onClose={() => setSelectedSuspension(null)} />
+      )}
     </Screen>
   );
 }

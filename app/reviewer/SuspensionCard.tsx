@@ -7,13 +7,15 @@ import { Column } from "@/components/Column";
 import { formatDateWithYear } from "@/domain/formatTime";
 import type { Suspension } from "@/domain/models/review";
 
+import { formatSuspendedName } from "./formatSuspendedName";
+
 interface SuspensionCardProps {
   suspension: Suspension;
   onLift: () => void;
 }
 
 export function SuspensionCard({ suspension, onLift }: SuspensionCardProps): ReactElement {
-  const displayName = suspension.displayName ?? "New account";
+  const displayName = formatSuspendedName(suspension);
 
   return (
     <Card>

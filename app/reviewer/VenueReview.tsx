@@ -27,7 +27,7 @@ export function VenueReview({ submission }: VenueReviewProps): ReactElement {
           <VenueMap venues={[venue]} selectedVenueId={venue.id} onSelectVenue={() => undefined} />
         </View>
         <AppText variant="caption" color="textMuted">
-          Slots in {venue.timeZone.replaceAll("_", " ")} time · Menu in {venue.currency}
+          Slots in {venue.city} time · Menu in {venue.currency}
         </AppText>
       </Section>
     </>

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import type { StackNavigationProp } from "@react-navigation/stack";
 import { type ComponentType, type ReactElement, useCallback } from "react";
-import { type FieldValues, type Path, useFormContext } from "react-hook-form";
+import { type FieldValues, type Path, useFormContext, useFormState } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -45,6 +45,7 @@ export function ApplicationStep<Values extends FieldValues>({
 }: ApplicationStepProps<Values>): ReactElement {
   const navigation = useNavigation<StackNavigationProp<Record<string, undefined>>>();
   const { getValues, subscribe, trigger } = useFormContext<Values>();
+  const { errors } = useFormState<Values>({ name: step.fieldNames });
   const stepIndex = steps.indexOf(step);
   const nextStep = steps[stepIndex + 1];
 
@@ -63,6 +64,18 @@ export function ApplicationStep<Values extends FieldValues>({
     }
   }
 
+  // A chip field takes no focus, so its error can be behind the keyboard or scrolled out of view.
+  const continueAction = nextStep && (
+    <>
+      {step.fieldNames.some((name) => name in errors) && (
+        <AppText variant="caption" color="textMuted" align="center">
+          Check the marked fields.
+        </AppText>
+      )}
+      <Button label="Continue" onPress={() => void continueTo(nextStep)} />
+    </>
+  );
+
   return (
     <Screen
       header={
@@ -71,7 +84,7 @@ export function ApplicationStep<Values extends FieldValues>({
         </StackHeader>
       }
       offlineMessage="You’re offline. Your answers are saved."
-      footer={nextStep ? <Button label="Continue" onPress={() => void continueTo(nextStep)} /> : submitAction}
+      footer={continueAction ?? submitAction}
     >
       <Column gap="sm">
         <AppText variant="title" role="heading">

@@ -8,6 +8,7 @@ import { Row } from "@/components/Row";
 import { TONE_COLORS } from "@/constants/tones";
 import type { Submission } from "@/domain/models/review";
 
+import { PushPermissionPrompt } from "../notifications/PushPermissionPrompt";
 import { describeSubmissionStatus } from "./describeSubmissionStatus";
 import { DiscardRevisionButton } from "./DiscardRevisionButton";
 import { RejectReasonNotice } from "./RejectReasonNotice";
@@ -51,6 +52,7 @@ export function SubmissionStatusCard({ submission, isAwaitingCoach = false }: Su
       </Row>
       <RejectReasonNotice rejectReason={submission.rejectReason} />
       {hasUnapprovedEdit && <DiscardRevisionButton submissionId={submission.id} />}
+      {submission.reviewStatus === "pending" && <PushPermissionPrompt label="Turn on alerts" />}
     </Card>
   );
 }

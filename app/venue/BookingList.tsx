@@ -56,7 +56,7 @@ export function BookingList({ venue }: BookingListProps): ReactElement {
               </Section>
             )}
             {showsSetUp && <SetUpSteps progress={setUpProgress} />}
-            {venue.isListed && query.status === "ready" && <PushPermissionPrompt label="Alert me to new bookings" />}
+            {venue.isListed && query.status === "ready" && <PushPermissionPrompt label="Get booking alerts" />}
           </>
         }
         skeleton={<BookingsSkeleton />}

@@ -6,6 +6,7 @@ import { Row } from "@/components/Row";
 import { WeekPickerCard } from "@/components/WeekPickerCard";
 import type { Venue } from "@/domain/models/venue";
 import { addDays } from "@/domain/time";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { DaySlots } from "./DaySlots";
 import { useToday } from "./useToday";
@@ -17,17 +18,22 @@ interface SlotCalendarProps {
 
 export function SlotCalendar({ venue }: SlotCalendarProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const today = useToday(venue.timeZone);
   const [chosenDate, setChosenDate] = useState(today);
   // The tab can stay open past midnight.
   const selectedDate = chosenDate < today ? today : chosenDate;
+  const shortcuts = (
+    <Row isWrapping>
+      <Chip label="Tables" icon="grid-outline" onPress={() => navigation.navigate("Tables")} />
+      <Chip label="Close dates" icon="moon-outline" onPress={() => navigation.navigate("CloseDates")} />
+    </Row>
+  );
 
   return (
     <>
-      <Row isWrapping>
-        <Chip label="Tables" icon="grid-outline" onPress={() => navigation.navigate("Tables")} />
-        <Chip label="Close dates" icon="moon-outline" onPress={() => navigation.navigate("CloseDates")} />
-      </Row>
+      {/* On a small phone, the shortcuts come last, so that the first table shows without scrolling. */}
+      {!isNarrowScreen && shortcuts}
       <WeekPickerCard
         selectedDate={selectedDate}
         minDate={today}
@@ -35,6 +41,7 @@ export function SlotCalendar({ venue }: SlotCalendarProps): ReactElement {
         onSelectDate={setChosenDate}
       />
       <DaySlots venue={venue} date={selectedDate} />
+      {isNarrowScreen && shortcuts}
     </>
   );
 }

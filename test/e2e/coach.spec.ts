@@ -132,20 +132,26 @@ test("an article goes from draft to Community", async ({ server, openApp }) => {
     await expectText(memberPage, "The first ten minutes");
     await captureScreen(memberPage, "community-coach");
     await tapButton(memberPage, "Back");
-    await tapButton(memberPage, "Back");
   });
 
-  await test.step("the coach deletes it", async () => {
-    await expect(memberArticleCard).toBeVisible();
+  await test.step("the coach deletes it while the member has it open", async () => {
     await tapButton(coachPage, "Delete");
     await captureScreen(coachPage, "coach-article-delete");
     await tapButton(coachPage, "Delete article");
     await expectText(coachPage, "Article deleted.");
+    await expectText(memberPage, "No longer here");
+    await captureScreen(memberPage, "community-article-unlisted");
+    await tapButton(memberPage, "Go back");
+    await expectText(memberPage, "The first ten minutes");
     await expect(memberArticleCard).toBeHidden();
     await openTab(memberPage, "Coaches");
     await expectText(memberPage, headline);
     await setOnline(memberPage, false);
     await captureScreen(memberPage, "community-coaches-offline");
+    await openTab(memberPage, "Venues");
+    await captureScreen(memberPage, "community-loading");
+    await expectText(memberPage, "Try again");
+    await captureScreen(memberPage, "community-error");
   });
 
   await test.step("the other articles disappear with the coach's account", async () => {

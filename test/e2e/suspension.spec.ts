@@ -61,7 +61,7 @@ test("a report ends in a suspension, which stops a signed-in session until it is
   await captureScreen(reviewerPage, "reviewer-report-dismiss");
   await tapButton(reviewerPage, "Not now");
   await tapButton(reviewerPage, "Suspend");
-  await tapButton(reviewerPage, "Harassment");
+  await reviewerPage.getByRole("checkbox", { name: "Harassment" }).click();
   await captureScreen(reviewerPage, "reviewer-suspend");
   await tapButton(reviewerPage, "Suspend account");
 

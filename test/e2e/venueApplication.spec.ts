@@ -87,7 +87,7 @@ test("a venue goes from application through rejection and approval to a booked t
     await reviewerPage.getByRole("button", { name: `Suspend ${venueName}` }).scrollIntoViewIfNeeded();
     await captureScreen(reviewerPage, "reviewer-venue-position");
     await tapButton(reviewerPage, "Reject");
-    await tapButton(reviewerPage, "Pin or address");
+    await reviewerPage.getByRole("checkbox", { name: "Pin or address" }).click();
     await captureScreen(reviewerPage, "reviewer-reject");
     await submitRejection(reviewerPage);
   });

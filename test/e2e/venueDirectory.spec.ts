@@ -21,6 +21,7 @@ test("a member filters the venue directory and reads a venue's menu", async ({ s
   await createMenuItem(server, venue);
   await Promise.all(OTHER_VENUES.map((overrides) => createVenue(server, overrides)));
   const page = await openApp(await createMemberWithPhoto(server, 0));
+  const venueCards = page.getByRole("button", { name: "£" });
 
   await openTab(page, "Community");
   await openTab(page, "Venues");
@@ -28,12 +29,16 @@ test("a member filters the venue directory and reads a venue's menu", async ({ s
   await expect(page.getByText("Cellar Nine")).toHaveCount(0);
   await captureScreen(page, "venue-directory");
 
+  // Each combination of filters needs a composite index, which the index check finds only if its query has run.
+  await page.getByRole("radio", { name: "Café" }).click();
+  await expect(venueCards).toHaveText([/Fern & Flour/]);
   await tapButton(page, "Price: Any price");
   await captureScreen(page, "venue-directory-price");
-  await page.getByRole("radio", { name: "Special occasion" }).click();
+  await page.getByRole("radio", { name: "Mid-range" }).click();
   await expectText(page, "Nowhere like that nearby");
   await captureScreen(page, "venue-directory-empty");
-  await tapButton(page, "Show all venues");
+  await page.getByRole("radio", { name: "All" }).click();
+  await expect(venueCards).toHaveText([/Marlowe’s/, /The Blue Heron/]);
 
   await tapButton(page, /Marlowe’s/);
   await expectText(page, "House red");

@@ -94,6 +94,16 @@ describe("VenueDetailScreen", () => {
     expect(screen.getByText("House red")).toBeOnTheScreen();
   });
 
+  it("says that an unlisted venue is gone", async () => {
+    const backend = createMemberBackend();
+    backend.setReadFault("venues", "permissionDenied");
+    await renderApp(backend);
+
+    await openScreen("VenueDetail", { venueId: "venue-0" });
+
+    expect(screen.getByText("This venue isn’t on Candlelit any more.")).toBeOnTheScreen();
+  });
+
   it("dials the venue", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await openDirectory();

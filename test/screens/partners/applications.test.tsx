@@ -45,6 +45,15 @@ describe("VenueApplicationScreen", () => {
     expect(screen.getByText("Enter your venue’s name.")).toBeOnTheScreen();
   });
 
+  it("says beside Continue that a choice is missing", async () => {
+    await openApplication("venue");
+    await fireEventAsync.changeText(screen.getByLabelText("Venue name"), "Little Vine");
+
+    await pressContinue();
+
+    expect(screen.getByText("Check the marked fields.")).toBeOnTheScreen();
+  });
+
   it("keeps an unfinished step across a restart", async () => {
     const backend = await openApplication("venue");
     await fireEventAsync.changeText(screen.getByLabelText("Venue name"), "Little V");

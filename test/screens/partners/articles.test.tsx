@@ -74,6 +74,14 @@ describe("CommunityScreen", () => {
 });
 
 describe("ArticleScreen", () => {
+  it("says that a deleted article is gone", async () => {
+    await renderApp(createCommunityBackend());
+
+    await openScreen("Article", { articleId });
+
+    expect(screen.getByText("This article isn’t on Candlelit any more.")).toBeOnTheScreen();
+  });
+
   it("opens an https link", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await openArticle("Read [this](https://example.com/a?b=1&c=2).");
@@ -251,6 +259,20 @@ describe("ArticleEditorScreen", () => {
     await pressButton(/^On listening/);
 
     expect(screen.getByLabelText("Article")).toHaveDisplayValue("Ask one more question.");
+  });
+
+  it("shows the reason for a rejection when an unsent edit is resumed", async () => {
+    const backend = await renderCoach({ article: { reviewStatus: "rejected", rejectReason: "Too short." } });
+    await openScreen("CoachArticle", { articleId });
+    await pressButton("Edit and resend");
+    await advanceTime(1000);
+    await fireEventAsync.changeText(screen.getByLabelText("Title"), "On listening");
+    await screen.unmountAsync();
+    await renderApp(backend);
+
+    await pressButton(/Unsent edit/);
+
+    expect(screen.getByText("Too short.")).toBeOnTheScreen();
   });
 
   it("stores no draft for an editor that was only opened", async () => {

@@ -56,6 +56,10 @@ async function openReport(overrides: Partial<Report> = {}) {
   return backend;
 }
 
+async function toggleSuggestion(name: string) {
+  await fireEventAsync.press(screen.getByRole("checkbox", { name }));
+}
+
 describe("the queues", () => {
   it("counts only pending submissions", async () => {
     await renderConsole(COACH, APPROVED_VENUE);
@@ -157,6 +161,25 @@ describe("ReviewSubmissionScreen", () => {
     expect(screen.getByText("This has already been decided or withdrawn.")).toBeOnTheScreen();
   });
 
+  it("cannot reject while an approval is pending", async () => {
+    await openSubmission(COACH);
+
+    await pressButton("Approve");
+
+    expect(screen.getByRole("button", { name: "Reject" })).toBeDisabled();
+  });
+
+  it("says why a cached submission cannot be decided", async () => {
+    const backend = await openSubmission(COACH);
+    await screen.unmountAsync();
+    backend.setReadFault("submissions", "pending");
+    await renderApp(backend);
+
+    await openScreen("ReviewSubmission", { submissionId: COACH.id });
+
+    expect(screen.getByText(/^This is a saved copy/)).toBeOnTheScreen();
+  });
+
   it("cannot decide offline", async () => {
     await openSubmission(COACH);
 
@@ -176,12 +199,23 @@ describe("RejectSubmissionScreen", () => {
     expect(screen.getByText("Give a reason.")).toBeOnTheScreen();
   });
 
+  it("removes a suggested reason on a second tap", async () => {
+    await openSubmission(COACH);
+    await pressButton("Reject");
+    await fireEventAsync.changeText(screen.getByLabelText("Reason"), "Nearly there.");
+
+    await toggleSuggestion("Promises");
+    await toggleSuggestion("Promises");
+
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Nearly there.");
+  });
+
   it("sends the typed and the suggested reason with the revision", async () => {
     const backend = await openSubmission(COACH);
     await pressButton("Reject");
 
     await fireEventAsync.changeText(screen.getByLabelText("Reason"), "Nearly there.");
-    await pressButton("Promises");
+    await toggleSuggestion("Promises");
     await pressButton("Reject and send reason");
 
     expect(backend.mockCall("rejectSubmission")).toHaveBeenCalledWith({
@@ -214,7 +248,7 @@ describe("ReviewReportScreen", () => {
     const backend = await openReport();
 
     await pressButton("Suspend");
-    await pressButton("Scam");
+    await toggleSuggestion("Scam");
     await pressButton("Suspend account");
 
     expect(backend.mockCall("suspendUser")).toHaveBeenCalledWith({

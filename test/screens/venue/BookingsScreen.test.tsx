@@ -150,7 +150,7 @@ describe("the booking list", () => {
   it("offers alerts for new bookings", async () => {
     await openBookings();
 
-    expect(screen.getByRole("button", { name: "Alert me to new bookings" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Get booking alerts" })).toBeOnTheScreen();
   });
 
   it("shows a skeleton while it loads", async () => {
