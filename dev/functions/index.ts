@@ -15,4 +15,11 @@ module.exports = {
   handleDevCommand: onCall<DevCommand>({ timeoutSeconds: 300 }, ({ auth, data }) =>
     handleDevCommand(context, auth?.uid, data),
   ),
+  // The baseline of the latency benchmark: one transaction with one read and one write.
+  runTrivialTransaction: onCall(() =>
+    context.firestore.runTransaction(async (transaction) => {
+      const { ref } = await transaction.get(context.getCollection("rateLimits").doc("baseline"));
+      transaction.set(ref, { count: 0, deleteAt: new Date() });
+    }),
+  ),
 };
