@@ -35,13 +35,13 @@ export function CheckInStatus({ phase, plannedDate, nowMs }: CheckInStatusProps)
   };
   const cancelledContent = {
     illustration: <UnlitCandleIllustration />,
-    title: "There’s no table to check in to",
-    message: `Your table at ${venueName} is no longer booked.`,
+    title: "No table is booked",
+    message: `Your booking at ${venueName} was cancelled, so there’s no need to check in.`,
   };
   const contentByPhase = {
     held: {
       illustration: <TableClockIllustration />,
-      title: "Your table isn’t confirmed yet",
+      title: "Not confirmed yet",
       message: `You can check in on the day, once ${venueName} has confirmed.`,
     },
     confirmed: {

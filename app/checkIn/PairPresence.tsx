@@ -11,7 +11,7 @@ import { getOtherUserId } from "@/domain/participants";
 
 import { GuestPresence } from "./GuestPresence";
 
-const SCENE_SIZE = 240;
+const SCENE_SIZE = 180;
 
 interface PairPresenceProps {
   plannedDate: PlannedDate;
@@ -23,9 +23,9 @@ export function PairPresence({ plannedDate }: PairPresenceProps): ReactElement {
 
   return (
     <View style={styles.scene}>
-      <Svg viewBox="0 0 240 240" width={SCENE_SIZE} height={SCENE_SIZE} style={styles.candle} aria-hidden>
-        <Glow cx={120} cy={100} r={100} />
-        <Candle x={120} y={166} scale={1.15} />
+      <Svg viewBox="0 0 180 180" width={SCENE_SIZE} height={SCENE_SIZE} style={styles.candle} aria-hidden>
+        <Glow cx={90} cy={60} r={60} />
+        <Candle x={90} y={106} scale={1.15} />
       </Svg>
       <Row gap="xxxl" style={styles.guests}>
         <GuestPresence plannedDate={plannedDate} userId={userId} />

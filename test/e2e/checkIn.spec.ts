@@ -59,8 +59,8 @@ test("the check-in screen explains each state in which check-in is not possible"
   await captureScreen(page, "check-in-not-open");
 
   for (const [status, expectedTitle, screenName] of [
-    ["held", "Your table isn’t confirmed yet", "check-in-held"],
-    ["cancelled", "There’s no table to check in to", "check-in-cancelled"],
+    ["held", "Not confirmed yet", "check-in-held"],
+    ["cancelled", "No table is booked", "check-in-cancelled"],
     ["completed", "This date has finished", "check-in-finished"],
     ["noShow", "You missed this date", "check-in-missed"],
   ] as const) {

@@ -60,6 +60,7 @@ test("the ticket follows the evening from running late to checked in", async ({ 
 
   await openDatesItem(page, "Upcoming", "Theo at Marlowe’s");
   await expectText(page, /^Check-in is open until/);
+  await expectText(page, "3 of 3 left today");
   await captureScreen(page, "date-check-in-open");
   await tapButton(page, /^Cancel date/);
   await expectText(page, "This is a late cancellation");

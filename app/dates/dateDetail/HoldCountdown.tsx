@@ -35,7 +35,7 @@ export function HoldCountdown({ plannedDate: { venue, holdExpiresAt }, nowMs }: 
         </Column>
       </Row>
       <ProgressBar fraction={remainingMs / HOLD_TIMEOUT_MS} />
-      <PushPermissionPrompt label="Alert me when they do" />
+      <PushPermissionPrompt label="Alert me then" />
     </Card>
   );
 }

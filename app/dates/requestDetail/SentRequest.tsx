@@ -38,7 +38,7 @@ export function SentRequest({ request, nowMs }: RequestViewProps): ReactElement 
           ))}
         </ListGroup>
       </Section>
-      <PushPermissionPrompt label="Alert me when they answer" />
+      <PushPermissionPrompt label="Alert me to a reply" />
       <ConfirmationSheet
         isOpen={isWithdrawing}
         onClose={closeSheet}

@@ -173,14 +173,14 @@ describe("typing", () => {
 
 describe("the check-in status", () => {
   it.each<[string, Partial<PlannedDate>]>([
-    ["Your table isn’t confirmed yet", { status: "held" }],
+    ["Not confirmed yet", { status: "held" }],
     ["Check-in opens at 12:01", { startAt: START_TIME_MS + 31 * MINUTE_MS }],
     ["You’re checked in", { checkinA: START_TIME_MS }],
     ["Check-in has closed", { startAt: START_TIME_MS - 31 * MINUTE_MS }],
     ["You missed this date", { startAt: START_TIME_MS - 45 * MINUTE_MS }],
     ["Theo didn’t check in", { status: "noShow", checkinA: START_TIME_MS }],
     ["This date has finished", { status: "completed" }],
-    ["There’s no table to check in to", { status: "cancelled" }],
+    ["No table is booked", { status: "cancelled" }],
   ])("shows %j", async (expectedTitle, overrides) => {
     await openCheckIn(overrides);
 
