@@ -39,7 +39,7 @@ export function VenueDirectory(): ReactElement {
         emptyState={
           <EmptyState
             illustration={<ShopfrontIllustration />}
-            title={isFiltered ? "Nowhere like that nearby" : "No venues near you yet"}
+            title={isFiltered ? "Nowhere like that" : "No venues near you yet"}
             message={
               isFiltered
                 ? "Try another price or kind of place."

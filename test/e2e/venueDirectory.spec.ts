@@ -35,7 +35,7 @@ test("a member filters the venue directory and reads a venue's menu", async ({ s
   await tapButton(page, "Price: Any price");
   await captureScreen(page, "venue-directory-price");
   await page.getByRole("radio", { name: "Mid-range" }).click();
-  await expectText(page, "Nowhere like that nearby");
+  await expectText(page, "Nowhere like that");
   await captureScreen(page, "venue-directory-empty");
   await page.getByRole("radio", { name: "All" }).click();
   await expect(venueCards).toHaveText([/Marlowe’s/, /The Blue Heron/]);
