@@ -10,21 +10,21 @@ import { createFakeLocationProvider } from "./fakes/createFakeLocationProvider";
 import { FakeCodeScanner } from "./fakes/FakeCodeScanner";
 import { FakePositionPickerMap } from "./fakes/FakePositionPickerMap";
 import { FakeVenueMap } from "./fakes/FakeVenueMap";
+import { makeListenersPausable } from "./makeListenersPausable";
 import { signInAsUser } from "./signInAsUser";
 
 // Text fields on a phone have no focus ring and grow with their content.
 const PHONE_INPUT_CSS = "input, textarea { outline: none; min-width: 0 } textarea { field-sizing: content }";
 
 /**
- * Replaces the phone's features with fakes. For end-to-end tests, `?userId=<id>` signs in as that user, a `signout`
- * event signs out, and `?panel=off` hides the dev panel.
+ * Replaces the phone's features with fakes. For end-to-end tests, `?userId=<id>` signs in as that user and
+ * `?panel=off` hides the dev panel.
  */
 export async function setUpBrowser(): Promise<DevSetup> {
   document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_INPUT_CSS }));
 
   const url = new URL(window.location.href);
-  const backend = connectToEmulators(url.hostname, browserLocalPersistence);
-  window.addEventListener("signout", () => void backend.signOut());
+  const backend = makeListenersPausable(connectToEmulators(url.hostname, browserLocalPersistence));
   const userId = url.searchParams.get("userId");
   if (userId !== null) {
     await signInAsUser(backend, userId);

@@ -8,7 +8,7 @@ import { runAction } from "../support/runAction";
 import { createMemberWithPhoto } from "./support/booking";
 import { captureScreen } from "./support/captureScreen";
 import { test } from "./support/fixtures";
-import { expectText, openTab, setOnline, tapButton } from "./support/interactions";
+import { expectText, openTab, restartApp, setOnline, tapButton } from "./support/interactions";
 import { checkOptions } from "./support/registration";
 import { approveOpenItem, openQueueItem, submitRejection } from "./support/reviewer";
 
@@ -80,7 +80,7 @@ test("an article goes from draft to Community", async ({ server, openApp }) => {
     await tapButton(coachPage, "Bold");
     await expect(coachPage.getByRole("textbox", { name: "Article" })).toBeFocused();
     await coachPage.keyboard.type("Enjoy it.");
-    await coachPage.reload();
+    await restartApp(coachPage);
     await expectText(coachPage, "Draft");
     await captureScreen(coachPage, "coach-articles");
     await tapButton(coachPage, new RegExp(title));

@@ -11,7 +11,7 @@ import {
   sendAndConfirmFeedback,
 } from "./support/feedback";
 import { test } from "./support/fixtures";
-import { expectText, setOnline, tapButton } from "./support/interactions";
+import { expectText, restartApp, setOnline, tapButton } from "./support/interactions";
 import { createDateInProgress } from "./support/orders";
 
 test("a member gives feedback, sees the original photo and edits preference memory", async ({ server, openApp }) => {
@@ -87,7 +87,7 @@ test("the reveal of a member with no photo ends when that member blocks", async 
   await captureScreen(page, "reveal-no-photo");
 
   await runAction(server, recipientId, "blockUser", { userId: senderId });
-  await page.reload();
+  await restartApp(page);
   await openDatesItem(page, "Past", "Theo at ");
   await tapButton(page, /^Their photo/);
 

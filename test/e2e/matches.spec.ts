@@ -11,7 +11,7 @@ import type { TestServer } from "../support/TestServer";
 import { captureScreen } from "./support/captureScreen";
 import { test } from "./support/fixtures";
 import { getDaytimeZone } from "./support/getDaytimeZone";
-import { expectText, setOnline, tapButton } from "./support/interactions";
+import { expectText, restartApp, setOnline, tapButton } from "./support/interactions";
 
 async function createMemberWithPhoto(server: TestServer, portraitIndex: number, options: MemberOptions = {}) {
   const userId = await createMember(server, { timeZone: getDaytimeZone(), ...options });
@@ -95,7 +95,7 @@ test("a paused member resumes and finds an empty pool", async ({ server, openApp
   // The route handler never answers, which keeps the search pending.
   await page.route("**/handleMemberAction", () => undefined);
   await setOnline(page, true);
-  await page.reload();
+  await restartApp(page);
   await expectText(page, "Choosing with care");
   await captureScreen(page, "today-searching");
 });

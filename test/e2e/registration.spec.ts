@@ -8,7 +8,7 @@ import { getDocument } from "../support/documents";
 import { captureScreen } from "./support/captureScreen";
 import { choosePortrait } from "./support/choosePortrait";
 import { test } from "./support/fixtures";
-import { expectText, tapButton } from "./support/interactions";
+import { expectText, restartApp, tapButton } from "./support/interactions";
 import {
   acceptTerms,
   checkOptions,
@@ -71,7 +71,7 @@ test("an under-18 answer blocks the account, also after a restart", async ({ ser
   await captureScreen(page, "auth-birth-date-confirmation");
   await tapButton(page, "Yes, that’s right");
   await expectText(page, "Candlelit is for adults");
-  await page.reload();
+  await restartApp(page);
 
   await expectText(page, "Candlelit is for adults");
   await captureScreen(page, "auth-underage");
@@ -102,7 +102,7 @@ test("onboarding resumes after a restart and stores every answer", async ({ serv
   await captureAndContinue(page, "onboarding-city");
   await checkOptions(page, ["Honesty", "Curiosity", "Kindness", "Creativity"]);
 
-  await page.reload();
+  await restartApp(page);
   await expectText(page, "4 of 5 chosen");
   await captureScreen(page, "onboarding-values");
   await checkOptions(page, ["Nature"]);

@@ -13,7 +13,7 @@ import { getLondonTime, holdTable } from "./support/booking";
 import { captureScreen } from "./support/captureScreen";
 import { chooseCoverPhoto } from "./support/chooseCoverPhoto";
 import { test } from "./support/fixtures";
-import { expectText, tapButton } from "./support/interactions";
+import { expectText, restartApp, tapButton } from "./support/interactions";
 import { approveOpenItem, openQueueItem, submitRejection } from "./support/reviewer";
 import { addTable, confirmBooking, publishSlots } from "./support/venue";
 
@@ -61,7 +61,7 @@ test("a venue goes from application through rejection and approval to a booked t
 
   await test.step("the owner applies, across a restart", async () => {
     await fillInApplication(venuePage, venueName);
-    await venuePage.reload();
+    await restartApp(venuePage);
     await expectText(venuePage, venueName);
     await captureScreen(venuePage, "venue-application-preview");
     await tapButton(venuePage, "Send application");
@@ -93,7 +93,7 @@ test("a venue goes from application through rejection and approval to a booked t
   });
 
   await test.step("the owner corrects it and the reviewer approves", async () => {
-    await venuePage.reload();
+    await restartApp(venuePage);
     await tapButton(venuePage, /^Your listing needs changes/);
     await expectText(venuePage, "The pin doesn’t match the address.");
     await captureScreen(venuePage, "listing-rejected");

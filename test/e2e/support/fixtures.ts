@@ -2,14 +2,15 @@ import { expect, type Page, test as baseTest } from "@playwright/test";
 import { deleteApp } from "firebase-admin/app";
 
 import { DEV_PROJECT_ID } from "@/dev/emulators";
+import { createSeedServer } from "@/dev/seed/createSeedServer";
 import { createDevDependencies } from "@/dev/server/createDevDependencies";
 import { initializeEmulatorApp } from "@/dev/server/initializeEmulatorApp";
 import { createServerContext } from "@/functions/src/core/context";
 import { BRISTOL } from "@/test/builders/accounts";
-import { createSeedServer } from "@/dev/seed/createSeedServer";
 import type { TestServer } from "@/test/support/TestServer";
 
 import { PHONE_VIEWPORT } from "./captureScreen";
+import { pauseListeners } from "./interactions";
 import { reserveCoordinates } from "./reserveCoordinates";
 
 // Chromium logs every refused action and every request made offline, and Firestore logs a lost connection.
@@ -18,13 +19,8 @@ const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection|Coul
 // Unlike a phone, react-native-web calls `onLayout` from a timer, when FlashList may have dropped that row.
 const STALE_LAYOUT_PATTERN = /^index out of bounds, not enough layouts/;
 
-const UNSUBSCRIBE_TIME_MS = 400;
-
-/** Signs out first: the Firestore emulator reruns the queries of a closed page on every write unless it unsubscribed. */
 async function closeApp(page: Page) {
-  await page.evaluate(() => window.dispatchEvent(new Event("signout")));
-  await page.getByText("Continue with email").waitFor({ state: "attached" });
-  await page.waitForTimeout(UNSUBSCRIBE_TIME_MS);
+  await pauseListeners(page);
   await page.context().close();
 }
 

@@ -1,5 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+const UNSUBSCRIBE_TIME_MS = 400;
+
 export async function tapButton(page: Page, name: string | RegExp) {
   await page.getByRole("button", { name, exact: true }).click();
 }
@@ -15,7 +17,24 @@ export async function expectText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).and(exposedElements).filter({ visible: true }).first()).toBeVisible();
 }
 
+/** Call before anything that drops the page's connection; `makeListenersPausable` explains why. */
+export async function pauseListeners(page: Page) {
+  await page.evaluate(() => window.dispatchEvent(new Event("pauselisteners")));
+  await page.waitForTimeout(UNSUBSCRIBE_TIME_MS);
+}
+
 /** Switches the phone's network off or on. */
 export async function setOnline(page: Page, isOnline: boolean) {
-  await page.context().setOffline(!isOnline);
+  if (isOnline) {
+    await page.context().setOffline(false);
+    return;
+  }
+  await pauseListeners(page);
+  await page.context().setOffline(true);
+  await page.evaluate(() => window.dispatchEvent(new Event("resumelisteners")));
+}
+
+export async function restartApp(page: Page) {
+  await pauseListeners(page);
+  await page.reload();
 }
