@@ -18,9 +18,9 @@ import type { SafetyRoutes } from "../safety/SafetyRoutes";
 import type { VenueRoutes } from "../venue/VenueRoutes";
 import type { VenueListingRoutes } from "../venueListing/VenueListingRoutes";
 
-export type MemberTabParamList = Record<"Dates" | "Chats" | "Today" | "Companion" | "Community", undefined>;
+type MemberTabParamList = Record<"Dates" | "Chats" | "Today" | "Companion" | "Community", undefined>;
 
-export type VenueTabParamList = Record<"Slots" | "Orders" | "Bookings" | "TableCode" | "Menu", undefined>;
+type VenueTabParamList = Record<"Slots" | "Orders" | "Bookings" | "TableCode" | "Menu", undefined>;
 
 export interface Routes
   extends

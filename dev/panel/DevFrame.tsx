@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/Icon";

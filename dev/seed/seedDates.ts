@@ -1,6 +1,6 @@
 import { getNoShowTime } from "@/domain/dateRules";
 import type { Venue } from "@/domain/models/venue";
-import { addDays, convertLocalTimeToEpochMs, getLocalDate, MINUTE_MS, type EpochMs } from "@/domain/time";
+import { addDays, convertLocalTimeToEpochMs, type EpochMs, getLocalDate, MINUTE_MS } from "@/domain/time";
 import { markNoShow } from "@/functions/src/checkIn/markNoShow";
 import { listData } from "@/functions/src/core/documents";
 import {

@@ -1,4 +1,4 @@
-import { ACTIVITIES, CUISINES, GENDERS, PACES, PERSONAL_VALUES, type Gender } from "@/domain/options";
+import { ACTIVITIES, CUISINES, type Gender, GENDERS, PACES, PERSONAL_VALUES } from "@/domain/options";
 import { createMember, type MemberOptions } from "@/test/factories/accounts";
 import { addProfilePhoto } from "@/test/factories/photos";
 import type { TestServer } from "@/test/support/TestServer";

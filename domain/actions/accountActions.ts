@@ -1,9 +1,9 @@
-import { boolean, number, object, type InferType } from "yup";
+import { boolean, type InferType, number, object } from "yup";
 
 import type { CollectionName } from "../collections";
 import type { AccountStatus } from "../models/user";
 import { MINUTE_MS } from "../time";
-import { emptyInputSchema, idSchema, type ActionDefinitions } from "./actionDefinition";
+import { type ActionDefinitions, emptyInputSchema, idSchema } from "./actionDefinition";
 
 const STATUSES_BEFORE_DELETION: AccountStatus[] = ["registering", "active", "underage", "suspended"];
 

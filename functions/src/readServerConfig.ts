@@ -1,4 +1,4 @@
-import { number, object, string, type InferType, type ValidationError } from "yup";
+import { type InferType, number, object, string, type ValidationError } from "yup";
 
 /** The settings that are stored in Secret Manager. The others come from `functions/.env`. */
 export const SECRET_NAMES = ["HASH_SECRET", "SMTP_PASSWORD", "MODEL_API_KEY"];

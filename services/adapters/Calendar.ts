@@ -1,6 +1,6 @@
 import type { EpochMs } from "@/domain/time";
 
-export interface CalendarEvent {
+interface CalendarEvent {
   title: string;
   location: string;
   notes: string;

@@ -47,8 +47,7 @@ export function createDatabaseContext(app: App): DatabaseContext {
   return {
     auth: getAuth(app),
     firestore,
-    getCollection: <Name extends CollectionName>(name: Name) =>
-      firestore.collection(name) as CollectionReference<Documents[Name], Documents[Name]>,
+    getCollection: ((name) => firestore.collection(name)) as DatabaseContext["getCollection"],
   };
 }
 

@@ -1,10 +1,10 @@
 import { logger } from "firebase-functions";
 
 import { eraseDeletedAccounts } from "@/functions/src/account/eraseDeletedAccounts";
-import { addProfilePhoto } from "@/test/factories/photos";
 import { createMember } from "@/test/factories/accounts";
 import { createCompletedDate, createPendingRequest } from "@/test/factories/dates";
 import { createReviewer } from "@/test/factories/partners";
+import { addProfilePhoto } from "@/test/factories/photos";
 import { getDocument } from "@/test/support/documents";
 import { runAction } from "@/test/support/runAction";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
