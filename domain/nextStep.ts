@@ -19,7 +19,7 @@ interface MemberActivity {
   unratedDate: PlannedDate | null;
 }
 
-/** Returns the most urgent thing that waits for `userId`. Of two requests in one phase, the older comes first. */
+/** Returns the highest-priority pending step of `userId`. Of two requests in one phase, the older comes first. */
 export function findNextStep(activity: MemberActivity, userId: string, nowMs: EpochMs): NextStep | null {
   const { liveRequests, upcomingDates, unratedDate } = activity;
   const listDates = (phase: DatePhase): PlannedDate[] =>

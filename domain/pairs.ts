@@ -29,7 +29,7 @@ export function isPairBlocked(pair: Pair): boolean {
   return pair.blockedBy.length > 0;
 }
 
-/** Access to a summary needs a listed introduction, a live request or a completed date, and no block. */
+/** Access to a summary needs a listed match, a live request or a completed date, and no block. */
 export function calculateSummaryAccess(pair: Pair): Record<string, EpochMs> {
   if (isPairBlocked(pair)) {
     return {};
@@ -61,7 +61,7 @@ export function isConversationAllowed(pair: Pair): boolean {
   return pair.hasMet && !pair.isMeetingDenied;
 }
 
-/** Ends the pair's introductions and photo access. `removeBlock` restores neither. */
+/** Ends the pair's matches and photo access. `removeBlock` restores neither. */
 export function addBlock(pair: Pair, blockerId: string): Pair {
   return { ...pair, blockedBy: [...pair.blockedBy, blockerId], matchExpiresAt: {}, hasMet: false };
 }

@@ -17,7 +17,7 @@ export const reviewActions = {
   dismissReport: { audience: "reviewer", schema: object({ reportId: idSchema }) },
   suspendUser: {
     audience: "reviewer",
-    // `reportId` is the open report that the suspension settles.
+    // `reportId` is the open report that the suspension marks `actioned`.
     schema: object({ userId: idSchema, reportId: idSchema.nullable(), reason: decisionReasonSchema }),
   },
   liftSuspension: { audience: "reviewer", schema: object({ userId: idSchema }) },

@@ -23,7 +23,7 @@ export interface MatchState {
   deliveryDueAt: EpochMs | null;
   /** After a search that found nobody, when the candidate index may be loaded again. */
   searchRetryAt: EpochMs | null;
-  /** Members who are never introduced to this one. Each has a pair document with this member. */
+  /** Members who are never candidates for this one. Each has a pair document with this member. */
   excludedUserIds?: string[];
   /** The element-wise sum of the descriptors of all the member's visual references. */
   visualDescriptorSum?: number[];

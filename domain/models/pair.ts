@@ -12,7 +12,7 @@ export interface Participants {
 /** `pairs/{sorted user ids}`: the one authority on the relationship between two members. */
 export interface Pair {
   memberIds: MemberIds;
-  /** By recipient id, when the introduction to the other member stops being listed. */
+  /** By recipient id, when the match with the other member stops being listed. */
   matchExpiresAt: Record<string, EpochMs>;
   /** The request that is pending, or accepted with a date that has not ended. */
   liveRequestId: string | null;

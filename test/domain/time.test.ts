@@ -12,7 +12,7 @@ describe("getNextLocalMidnight", () => {
     ["before a day that skips 00:00", "2027-03-13T17:00:00Z", "America/Havana", "2027-03-14T05:00:00.000Z"],
     ["before a day that repeats 00:00", "2027-11-06T17:00:00Z", "America/Havana", "2027-11-07T04:00:00.000Z"],
     ["on a day that repeats 23:00", "2027-04-03T17:00:00Z", "America/Santiago", "2027-04-04T04:00:00.000Z"],
-  ])("is right %s", (_title, now, timeZone, expectedMidnight) => {
+  ])("returns the start of the next day %s", (_title, now, timeZone, expectedMidnight) => {
     expect(new Date(getNextLocalMidnight(Date.parse(now), timeZone)).toISOString()).toBe(expectedMidnight);
   });
 });

@@ -7,7 +7,7 @@ import type { TestServer } from "../support/TestServer";
 
 const DEFAULT_REASON = "You both put honesty first, and you would both cross town for good ramen.";
 
-/** Introduces `candidateId` to `recipientId` without spending quota or notifying, and returns the match id. */
+/** Delivers `candidateId` to `recipientId` without spending quota or notifying, and returns the match id. */
 export function createMatch(
   server: TestServer,
   recipientId: string,

@@ -9,7 +9,7 @@ export interface FakeClock extends Clock {
   advanceTime: (duration: Duration) => void;
 }
 
-/** A clock that moves only when it is told to. */
+/** A clock that changes only through `setTime` and `advanceTime`. */
 export function createFakeClock(startMs: EpochMs): FakeClock {
   let nowMs = startMs;
 

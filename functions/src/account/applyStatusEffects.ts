@@ -14,7 +14,7 @@ import { buildLiveRequestsQuery } from "../requests/requestDocuments";
 import { removeFirstName } from "./removeFirstName";
 import { syncProfileVisibility } from "./syncProfileVisibility";
 
-/** Visits only the pairs with a live request or a conversation, since a member has a pair for every introduction. */
+/** Visits only the pairs with a live request or a conversation, since a member has a pair for every match. */
 async function syncPairs(context: ServerContext, user: User): Promise<void> {
   const syncPair = user.status === "active" ? restoreConversation : endPairActivity;
   const queries: Query<Participants, Participants>[] = [

@@ -14,7 +14,7 @@ export async function removeFirstName(context: ServerContext, userId: string): P
   for await (const page of readPages(context.getCollection("blocks").where("blockedId", "==", userId))) {
     await Promise.all(page.map(({ ref }) => ref.update({ blockedFirstName: null })));
   }
-  // The reason for an introduction can contain the name.
+  // A match's `reason` can contain the name.
   for await (const page of readPages(context.getCollection("matches").where("userB", "==", userId))) {
     await Promise.all(page.map(({ ref }) => ref.delete()));
   }

@@ -4,7 +4,7 @@ import type { ActionContext } from "../core/context";
 import { requireData } from "../core/documents";
 import { updateCandidateIndex } from "../matches/updateCandidateIndex";
 
-/** Pausing stops introductions both ways. Requests, dates and conversations are unaffected. */
+/** A paused member is neither a recipient nor a candidate. Requests, dates and conversations are unaffected. */
 export async function setMatchingPaused(
   context: ActionContext,
   { paused }: ActionInput<"setMatchingPaused">,

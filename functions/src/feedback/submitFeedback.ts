@@ -53,7 +53,7 @@ async function saveFeedback(context: ActionContext, transaction: Transaction, an
   return { feedback, isCreated: true };
 }
 
-/** Stores the caller's feedback, completes the date and updates their preference memory. The first submission stands. */
+/** Stores the caller's feedback, completes the date and updates their preference memory. A later submission is ignored. */
 export async function submitFeedback(
   context: ActionContext,
   input: ActionInput<"submitFeedback">,

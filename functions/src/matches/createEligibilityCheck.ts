@@ -4,7 +4,7 @@ import type { Profile } from "../../../domain/models/profile";
 import { DAY_MS, type EpochMs, getLocalDate } from "../../../domain/time";
 import { buildCandidate, type Candidate } from "./candidates";
 
-/** A member who has not been seen for this long is introduced to nobody. */
+/** A member who has not been seen for this long is not an eligible candidate. */
 export const CANDIDATE_INACTIVITY_TIMEOUT_MS = 30 * DAY_MS;
 
 /** Returns a predicate for the filters that an index entry can answer. `commitMatch` checks the others. */

@@ -5,7 +5,7 @@ import type { ActionInput } from "../../../domain/actions";
 import type { ActionContext } from "../core/context";
 import { getPair, savePair } from "../pairs/pairs";
 
-/** Ends the caller's access to the candidate, who is never introduced to the caller afterwards. Refunds no quota. */
+/** Ends the caller's access to the candidate, and excludes the caller from the candidate's matches. Refunds no quota. */
 export async function passMatch(context: ActionContext, { matchId }: ActionInput<"passMatch">): Promise<void> {
   const matchRef = context.getCollection("matches").doc(matchId);
 

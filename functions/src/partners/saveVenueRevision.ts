@@ -18,7 +18,7 @@ interface VenueRevision {
   cover: Buffer | "unchanged" | null;
 }
 
-/** Slots were published in the venue's time zone and menu items priced in its currency, so neither may change under them. */
+/** Slots depend on `timeZone` and menu prices on `currency`, so both are fixed once the venue is approved or uses them. */
 async function assertRegionChangeAllowed(
   context: ActionContext,
   transaction: Transaction,

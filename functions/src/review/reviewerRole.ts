@@ -17,7 +17,7 @@ async function getUserByContact(context: DatabaseContext, contactInput: string):
   return user;
 }
 
-/** An onboarded account is refused, because its profile or listing would stay visible with nobody behind it. */
+/** An onboarded account is refused, because its profile or listing would stay visible with no account to manage it. */
 function assertCanBecomeReviewer({ status, role, onboardedAt }: User): void {
   if (status !== "active") {
     throw new Error(`The account has status=${status}, but must be active: past the age gate and the terms`);

@@ -41,7 +41,7 @@ async function findDisplayName(context: ActionContext, transaction: Transaction,
   return (await transaction.get(context.getCollection("profiles").doc(user.id))).data()?.firstName ?? null;
 }
 
-/** For an account that is already suspended, this only settles the report. */
+/** For an account that is already suspended, this only marks the report `actioned`. */
 export async function suspendUser(context: ActionContext, input: ActionInput<"suspendUser">): Promise<void> {
   const { userId, reason } = input;
   const suspendedAt = context.clock.getCurrentTimeMs();
@@ -60,7 +60,7 @@ export async function suspendUser(context: ActionContext, input: ActionInput<"su
     }
 
     if (user.suspendedAt === null) {
-      // A deleting account stays on its way to erasure, which reads `suspendedAt` to keep the contact suspended.
+      // A deleting account keeps its status. Its erasure reads `suspendedAt` to keep the contact suspended.
       const status = user.status === "deleting" || user.status === "underage" ? user.status : "suspended";
       const suspension = buildSuspension({ userId, role: user.role, displayName, reason, suspendedAt });
       transaction.update(userRef, { status, suspendedAt, statusEffectsDueAt: suspendedAt });

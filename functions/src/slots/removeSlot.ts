@@ -3,7 +3,7 @@ import type { ActionInput } from "../../../domain/actions";
 import type { ActionContext } from "../core/context";
 import { getCallerVenueId } from "../core/getCallerVenueId";
 
-/** Deletes one open slot. Does nothing if the slot is already gone. */
+/** Deletes one open slot. Does nothing if the slot does not exist. */
 export async function removeSlot(context: ActionContext, { slotId }: ActionInput<"removeSlot">): Promise<void> {
   const venueId = getCallerVenueId(context);
   const slotRef = context.getCollection("slots").doc(slotId);

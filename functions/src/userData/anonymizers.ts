@@ -36,7 +36,7 @@ export function anonymizeReportTarget(report: Report, user: User): Report {
   return replaceUserId({ ...report, evidence: { profile: null, photoIds: [], lateCancellations: [], messages } }, user);
 }
 
-/** The reason is the reviewer's text about the subject, so it goes with either of them. */
+/** The reason is the reviewer's text about the subject, so the erasure of either one removes it. */
 export function anonymizeReviewLogEntry(entry: ReviewLogEntry, user: User): ReviewLogEntry {
   return replaceUserId({ ...entry, reason: null }, user);
 }

@@ -9,7 +9,7 @@ import type { ServerContext } from "../core/context";
 import { readPages } from "../core/readPages";
 import { ERASED_VENUE_NAME } from "./anonymizers";
 
-/** Removes `userId` from the other member's list of people who are not introduced again. */
+/** Removes `userId` from the other member's `excludedUserIds`. */
 export async function eraseExclusion(pair: Pair, userId: string, context: ServerContext): Promise<void> {
   const stateRef = context.getCollection("matchStates").doc(getOtherUserId(pair, userId));
 

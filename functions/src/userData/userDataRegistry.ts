@@ -34,8 +34,9 @@ function matchContactHash({ email, phone }: User, context: ServerContext): Filte
 }
 
 /**
- * Every location that can hold a user's data, in the order of erasure. The candidate index and the profile summary are
- * not listed, because `applyStatusEffects` clears them with the request and always completes before an erasure.
+ * Every location that can hold a user's data, in the order of erasure. The candidate index, the venue index and the
+ * profile summary are not listed, because `applyStatusEffects` clears them at the deletion request and always completes
+ * before an erasure.
  */
 export const USER_DATA_REGISTRY: UserDataEntry<CollectionName>[] = [
   // A member's own data.

@@ -3,7 +3,7 @@ import type { ActionContext } from "../core/context";
 import { getPhotoPath } from "../photos/getPhotoPath";
 import { updateVisualRefTotals } from "./updateVisualRefTotals";
 
-/** Does nothing unless the caller owns `visualRefId`. The file goes first, so a failure leaves no unlisted file. */
+/** Does nothing unless the caller owns `visualRefId`. The file is deleted first, so a failure cannot orphan it. */
 export async function deleteVisualRef(
   context: ActionContext,
   { visualRefId }: ActionInput<"deleteVisualRef">,

@@ -62,7 +62,7 @@ describe("exportUserData", () => {
     expect(listExportedData("blocks")).toMatchObject([{ blockerId: userId }]);
   });
 
-  it("holds no introduction that another member received", () => {
+  it("holds no match that another member received", () => {
     const recipientIds = listExportedData("matches").map((match) => (match as { deliveredTo: string }).deliveredTo);
 
     expect(new Set(recipientIds)).toEqual(new Set([userId]));

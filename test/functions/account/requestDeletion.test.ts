@@ -39,7 +39,7 @@ describe("requestDeletion", () => {
     expect(await listDocuments(server, "profileSummaries")).toEqual([]);
   });
 
-  it("stops introductions to the member", async () => {
+  it("removes the member from the candidates", async () => {
     await requestDeletion(await createMember(server));
 
     expect(await runAction(server, await createMember(server), "refreshMatches", {})).toMatchObject({

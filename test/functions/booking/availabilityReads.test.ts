@@ -8,7 +8,7 @@ import { countReads } from "@/test/support/countReads";
 import { runAction } from "@/test/support/runAction";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
 
-import { createIntroducedMember, sendRequest } from "../requests/sendRequest";
+import { createMatchedCandidate, sendRequest } from "../requests/sendRequest";
 
 const server = setUpTestServer();
 
@@ -42,7 +42,7 @@ let requestId: string;
 
 beforeEach(async () => {
   userId = await createMember(server);
-  const { otherUserId, matchId } = await createIntroducedMember(server, userId);
+  const { otherUserId, matchId } = await createMatchedCandidate(server, userId);
   ({ requestId } = await sendRequest(server, userId, { otherUserId, matchId, windows: WINDOWS }));
   await runAction(server, otherUserId, "acceptDateRequest", { requestId, windowIndex: 0 });
 });

@@ -18,7 +18,7 @@ import { runAction } from "@/test/support/runAction";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
 import { START_TIME_MS } from "@/test/support/startTime";
 
-import { createIntroducedMember, sendRequest } from "../requests/sendRequest";
+import { createMatchedCandidate, sendRequest } from "../requests/sendRequest";
 
 const server = setUpTestServer();
 
@@ -71,7 +71,7 @@ describe("parallel calls", () => {
       .getCollection("usage")
       .doc(senderId)
       .update({ requestSentTimes: [START_TIME_MS, START_TIME_MS] });
-    const inputs = [await createIntroducedMember(server, senderId), await createIntroducedMember(server, senderId)];
+    const inputs = [await createMatchedCandidate(server, senderId), await createMatchedCandidate(server, senderId)];
 
     const outcomes = await listOutcomes(inputs.map((input) => sendRequest(server, senderId, input)));
 
@@ -80,7 +80,7 @@ describe("parallel calls", () => {
 
   it("create one request when two members ask each other", async () => {
     const userId = await createMember(server);
-    const { otherUserId, matchId } = await createIntroducedMember(server, userId);
+    const { otherUserId, matchId } = await createMatchedCandidate(server, userId);
     const reverseMatchId = await createMatch(server, otherUserId, userId);
 
     const outcomes = await listOutcomes([

@@ -35,7 +35,7 @@ async function submitAnswer({ dateId }: DateFixture, userId: string, { met }: { 
   });
 }
 
-/** Waits for the free weekly limit to reset, then checks the same two members in again. */
+/** Advances the clock until the free weekly limit resets, then checks the same two members in again. */
 function createNextCheckedInDate({ senderId, recipientId }: DateFixture): Promise<DateFixture> {
   server.clock.advanceTime({ days: 7 });
   return createCheckedInDate(server, { senderId, recipientId });

@@ -145,7 +145,7 @@ describe("sendCompanionMessage", () => {
   it.each([
     ["I want to hurt myself", "GB", "call 999"],
     ["Someone is following me", "US", "call 911"],
-  ])("answers %j in %s with the emergency number while the model is down", async (body, countryCode, expectedText) => {
+  ])("answers %j in %s with the emergency number when the model fails", async (body, countryCode, expectedText) => {
     jest.spyOn(server.languageModel, "generateText").mockRejectedValue(new Error("Injected failure"));
 
     await sendCompanionMessage(server, await createMember(server, { countryCode }), body);

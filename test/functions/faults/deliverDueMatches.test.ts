@@ -54,7 +54,7 @@ describe("deliverDueMatches", () => {
     expect(await readDeliveries()).toEqual(ONE_DELIVERY_EACH);
   });
 
-  it("introduces nobody to or from a member who requests deletion while it awaits the model", async () => {
+  it("creates no match for or with a member who requests deletion while it awaits the model", async () => {
     stallModelUntil(() => runAction(server, "theo", "requestDeletion", {}));
 
     await deliverDueMatches(server);

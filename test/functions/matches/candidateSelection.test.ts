@@ -70,7 +70,7 @@ describe("eligibility", () => {
     expect(await getRefreshStatus(userId)).toBe(expectedStatus);
   });
 
-  it("excludes a candidate from an expired introduction", async () => {
+  it("excludes a candidate from an expired match", async () => {
     const userId = await createMember(server);
     await createMatch(server, userId, await createMember(server));
 
@@ -79,7 +79,7 @@ describe("eligibility", () => {
     expect(await getRefreshStatus(userId)).toBe("noCandidates");
   });
 
-  it("includes a candidate who has been introduced to the member and has not answered", async () => {
+  it("includes a candidate who has an unanswered match with the member", async () => {
     const userId = await createMember(server);
     await createMatch(server, await createMember(server), userId);
 
@@ -104,7 +104,7 @@ describe("eligibility", () => {
 });
 
 describe("a stale index entry", () => {
-  it.each(["suspended", "deleting"] as const)("of a %s account yields to the next candidate", async (status) => {
+  it.each(["suspended", "deleting"] as const)("of a %s account is skipped for the next candidate", async (status) => {
     const userId = await createMember(server);
     const bestCandidateId = await createMember(server);
     const nextCandidateId = await createMember(server, { pace: "quick" });

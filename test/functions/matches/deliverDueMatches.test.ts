@@ -13,7 +13,7 @@ const server = setUpTestServer();
 
 const IDLE_RUN = { processedCount: 0, failedCount: 0 };
 
-/** Creates a member who can be introduced to others and whom the job does not process. */
+/** Creates a member who is an eligible candidate and whom the job does not process. */
 async function createCandidate() {
   const userId = await createMember(server);
   await server.getCollection("matchStates").doc(userId).update({ deliveryDueAt: null });

@@ -32,7 +32,7 @@ describe("passMatch", () => {
     expect(pair.summaryAccessExpiresAt).toEqual({ [userId]: 0 });
   });
 
-  it("keeps the candidate from being introduced to the caller", async () => {
+  it("excludes the caller from the candidate's matches", async () => {
     const { userId, candidateId, matchId } = await createMatchedMembers();
 
     await runAction(server, userId, "passMatch", { matchId });

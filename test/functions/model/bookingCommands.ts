@@ -70,7 +70,7 @@ function defineVenueDecision(
   );
 }
 
-/** From an introduction to a confirmed date, and the ways in which either side can end it. */
+/** From a match to a confirmed date, and the ways in which either side can end it. */
 export const BOOKING_COMMANDS: Record<string, Command> = {
   refreshMatches: defineCommand(6, () => MEMBER_IDS.map((userId) => buildCall(userId, "refreshMatches", {}))),
 

@@ -15,7 +15,7 @@ async function countSuspensionReads(matchCount: number): Promise<number> {
 }
 
 describe("suspendUser", () => {
-  it("costs the same reads after 20 introductions as after 2", async () => {
+  it("costs the same reads after 20 matches as after 2", async () => {
     expect(await countSuspensionReads(20)).toBe(await countSuspensionReads(2));
   });
 });

@@ -42,7 +42,7 @@ describe("acceptDateRequest", () => {
     expect(await listNotificationTypes(server, senderId)).toEqual(["requestAccepted"]);
   });
 
-  it("closes the recipient's own introduction to the sender", async () => {
+  it("closes the recipient's own match with the sender", async () => {
     const request = await createPendingRequest(server);
     const matchId = await createMatch(server, request.recipientId, request.senderId);
 

@@ -48,7 +48,7 @@ describe("declineDateRequest", () => {
     expect((await getPairDocument(server, request)).summaryAccessExpiresAt).not.toHaveProperty(request.recipientId);
   });
 
-  it("closes the recipient's own introduction to the sender", async () => {
+  it("closes the recipient's own match with the sender", async () => {
     const { senderId, recipientId, requestId } = await createPendingRequest(server);
     const matchId = await createMatch(server, recipientId, senderId);
 

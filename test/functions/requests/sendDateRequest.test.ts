@@ -9,18 +9,18 @@ import { runAction } from "@/test/support/runAction";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
 import { START_TIME_MS } from "@/test/support/startTime";
 
-import { createIntroducedMember, sendRequest } from "./sendRequest";
+import { createMatchedCandidate, sendRequest } from "./sendRequest";
 
 const server = setUpTestServer();
 
-async function createIntroduction() {
+async function createMatchedMembers() {
   const senderId = await createMember(server);
-  return { senderId, ...(await createIntroducedMember(server, senderId)) };
+  return { senderId, ...(await createMatchedCandidate(server, senderId)) };
 }
 
 describe("sendDateRequest", () => {
   it("stores a pending request that expires in 48 hours", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
 
     const { requestId } = await sendRequest(server, senderId, { otherUserId, matchId });
 
@@ -35,7 +35,7 @@ describe("sendDateRequest", () => {
   });
 
   it("stores the windows earliest first", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     const [earlier, later] = buildWindows();
 
     const { requestId } = await sendRequest(server, senderId, { otherUserId, matchId, windows: [later, earlier] });
@@ -59,7 +59,7 @@ describe("sendDateRequest", () => {
     expect(await listDocuments(server, "matches")).toMatchObject([{ status: "requested" }]);
   });
 
-  it("excludes the sender from the recipient's introductions", async () => {
+  it("excludes the sender from the recipient's matches", async () => {
     const { senderId, recipientId } = await createPendingRequest(server);
 
     expect(await getDocument(server, "matchStates", recipientId)).toMatchObject({ excludedUserIds: [senderId] });
@@ -72,7 +72,7 @@ describe("sendDateRequest", () => {
   });
 
   it("counts a repeated call once and returns the same request", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     const firstResult = await sendRequest(server, senderId, { otherUserId, matchId });
 
     const secondResult = await sendRequest(server, senderId, { otherUserId, matchId });
@@ -82,7 +82,7 @@ describe("sendDateRequest", () => {
   });
 
   it("rejects a different request while one is live", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     await sendRequest(server, senderId, { otherUserId, matchId });
 
     const result = sendRequest(server, senderId, { otherUserId, matchId, venueType: "cafe" });
@@ -91,7 +91,7 @@ describe("sendDateRequest", () => {
   });
 
   it("rejects the recipient's own request while one is live", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     const reverseMatchId = await createMatch(server, otherUserId, senderId);
     await sendRequest(server, senderId, { otherUserId, matchId });
 
@@ -101,7 +101,7 @@ describe("sendDateRequest", () => {
   });
 
   it("validates the windows against the server's time", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     const windows = buildWindows(START_TIME_MS + 5 * HOUR_MS);
 
     const result = sendRequest(server, senderId, { otherUserId, matchId, windows });
@@ -109,7 +109,7 @@ describe("sendDateRequest", () => {
     await expect(result).rejects.toMatchObject({ reason: "windowTooSoon" });
   });
 
-  it("rejects a member who was never introduced", async () => {
+  it("rejects a member with whom the caller has no match", async () => {
     const result = sendRequest(server, await createMember(server), { otherUserId: await createMember(server) });
 
     await expect(result).rejects.toMatchObject({ reason: "requestNotAllowed" });
@@ -124,15 +124,15 @@ describe("sendDateRequest", () => {
   });
 
   it("rejects a match that was delivered to the other member", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
 
     const result = sendRequest(server, otherUserId, { otherUserId: senderId, matchId });
 
     await expect(result).rejects.toMatchObject({ reason: "notFound" });
   });
 
-  it("rejects a match that introduces a third member", async () => {
-    const { senderId, matchId } = await createIntroduction();
+  it("rejects a match whose candidate is a third member", async () => {
+    const { senderId, matchId } = await createMatchedMembers();
 
     const result = sendRequest(server, senderId, { otherUserId: await createMember(server), matchId });
 
@@ -140,7 +140,7 @@ describe("sendDateRequest", () => {
   });
 
   it("rejects a match that the caller passed on", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     await runAction(server, senderId, "passMatch", { matchId });
 
     const result = sendRequest(server, senderId, { otherUserId, matchId });
@@ -149,14 +149,14 @@ describe("sendDateRequest", () => {
   });
 
   it("accepts a match 1 ms before it is 7 days old", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     server.clock.advanceTime({ days: 7, milliseconds: -1 });
 
     await expect(sendRequest(server, senderId, { otherUserId, matchId })).resolves.toHaveProperty("requestId");
   });
 
   it("rejects a match that is 7 days old", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     server.clock.advanceTime({ days: 7 });
 
     const result = sendRequest(server, senderId, { otherUserId, matchId });
@@ -165,14 +165,14 @@ describe("sendDateRequest", () => {
   });
 
   it("accepts a recipient who has paused matching", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     await runAction(server, otherUserId, "setMatchingPaused", { paused: true });
 
     await expect(sendRequest(server, senderId, { otherUserId, matchId })).resolves.toHaveProperty("requestId");
   });
 
   it.each(["suspended", "deleting"] as const)("rejects a %s recipient with recipientUnavailable", async (status) => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     await server.getCollection("users").doc(otherUserId).update({ status });
 
     const result = sendRequest(server, senderId, { otherUserId, matchId });
@@ -181,7 +181,7 @@ describe("sendDateRequest", () => {
   });
 
   it("rejects a recipient who has blocked the caller with recipientUnavailable", async () => {
-    const { senderId, otherUserId, matchId } = await createIntroduction();
+    const { senderId, otherUserId, matchId } = await createMatchedMembers();
     await runAction(server, otherUserId, "blockUser", { userId: senderId });
 
     const result = sendRequest(server, senderId, { otherUserId, matchId });

@@ -8,8 +8,8 @@ import type { TestServer } from "@/test/support/TestServer";
 
 type Input = ActionInput<"sendDateRequest">;
 
-/** Creates a member whom `senderId` has been introduced to. */
-export async function createIntroducedMember(server: TestServer, senderId: string) {
+/** Creates a member, and a match that delivers them to `senderId`. */
+export async function createMatchedCandidate(server: TestServer, senderId: string) {
   const otherUserId = await createMember(server, { firstName: "Theo" });
   return { otherUserId, matchId: await createMatch(server, senderId, otherUserId) };
 }

@@ -7,7 +7,7 @@ import { runAction } from "@/test/support/runAction";
 import { setUpTestServer } from "@/test/support/setUpTestServer";
 import { START_TIME_MS } from "@/test/support/startTime";
 
-import { createIntroducedMember, sendRequest } from "./sendRequest";
+import { createMatchedCandidate, sendRequest } from "./sendRequest";
 
 const server = setUpTestServer();
 const RESETS_AT = Date.parse("2027-01-21T12:00:00Z");
@@ -26,7 +26,7 @@ async function createMemberWithUsage(tier: Tier, { requestCount = 0, plannedDate
 }
 
 async function sendNewRequest(senderId: string): Promise<{ requestId: string }> {
-  return sendRequest(server, senderId, await createIntroducedMember(server, senderId));
+  return sendRequest(server, senderId, await createMatchedCandidate(server, senderId));
 }
 
 async function setWeeklyLimits(config: WeeklyLimitsConfig): Promise<void> {

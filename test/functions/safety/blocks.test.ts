@@ -33,7 +33,7 @@ function unblockRecipient({ senderId, recipientId }: Members): Promise<unknown> 
   return runAction(server, senderId, "unblockUser", { userId: recipientId });
 }
 
-async function createIntroduction(): Promise<Members> {
+async function createMatchedMembers(): Promise<Members> {
   const senderId = await createMember(server);
   const recipientId = await createMember(server, { firstName: "Theo" });
   await createMatch(server, senderId, recipientId);
@@ -42,7 +42,7 @@ async function createIntroduction(): Promise<Members> {
 
 describe("blockUser", () => {
   it("stores one block with the first name, however often it is called", async () => {
-    const members = await createIntroduction();
+    const members = await createMatchedMembers();
 
     await blockRecipient(members);
     server.clock.advanceTime({ seconds: 5 });
@@ -58,8 +58,8 @@ describe("blockUser", () => {
     ]);
   });
 
-  it("closes the introductions of both members", async () => {
-    const members = await createIntroduction();
+  it("closes the matches of both members", async () => {
+    const members = await createMatchedMembers();
     await createMatch(server, members.recipientId, members.senderId);
 
     await blockRecipient(members);
@@ -67,8 +67,8 @@ describe("blockUser", () => {
     expect(await listDocuments(server, "matches")).toMatchObject([{ status: "passed" }, { status: "passed" }]);
   });
 
-  it("keeps the caller's other introductions", async () => {
-    const members = await createIntroduction();
+  it("keeps the caller's other matches", async () => {
+    const members = await createMatchedMembers();
     const matchId = await createMatch(server, members.senderId, await createMember(server));
 
     await blockRecipient(members);
@@ -76,8 +76,8 @@ describe("blockUser", () => {
     expect(await getDocument(server, "matches", matchId)).toMatchObject({ status: "new" });
   });
 
-  it("excludes the caller from the blocked member's introductions", async () => {
-    const members = await createIntroduction();
+  it("excludes the caller from the blocked member's matches", async () => {
+    const members = await createMatchedMembers();
 
     await blockRecipient(members);
 
@@ -154,7 +154,7 @@ describe("blockUser", () => {
   });
 
   it("stores nothing about a member who has requested deletion", async () => {
-    const members = await createIntroduction();
+    const members = await createMatchedMembers();
     await server.getCollection("users").doc(members.recipientId).update({ status: "deleting" });
 
     await blockRecipient(members);
@@ -177,7 +177,7 @@ describe("blockUser", () => {
 
 describe("unblockUser", () => {
   it("removes only the caller's block", async () => {
-    const members = await createIntroduction();
+    const members = await createMatchedMembers();
     await blockRecipient(members);
     await runAction(server, members.recipientId, "blockUser", { userId: members.senderId });
 

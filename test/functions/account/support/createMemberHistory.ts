@@ -122,8 +122,8 @@ export async function createMemberHistory(server: Server) {
   await createSafetyHistory(server, userId, metUserId);
   await createConfirmedDate(server, { recipientId: userId, venue });
 
-  const introducedId = await createMember(server, { firstName: "Noor", ageMin: 32, ageMax: 32 });
-  await runAction(server, introducedId, "refreshMatches", {});
+  const candidateId = await createMember(server, { firstName: "Noor", ageMin: 32, ageMax: 32 });
+  await runAction(server, candidateId, "refreshMatches", {});
   await runAction(server, userId, "refreshMatches", {});
 
   return {
