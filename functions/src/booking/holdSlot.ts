@@ -7,6 +7,7 @@ import type { DateRequest } from "../../../domain/models/dateRequest";
 import { isStartTimeBookable } from "../../../domain/requestRules";
 import type { ActionContext } from "../core/context";
 import { listData } from "../core/documents";
+import { readDocument } from "../core/readDocument";
 import { getMemberRequest, readMemberRequest, requireAcceptedWindow } from "../requests/requestDocuments";
 import { buildConcurrentDatesQuery } from "./availabilityQueries";
 import { createHold, type OpenSlot } from "./createHold";
@@ -18,8 +19,11 @@ type Input = ActionInput<"holdSlot">;
 
 /** Frees the request and the slot of holds that have expired, without waiting for `processDeadlines`. */
 async function releaseExpiredHolds(context: ActionContext, { requestId, slotId }: Input): Promise<void> {
-  const request = await readMemberRequest(context, requestId);
-  const slot = (await context.getCollection("slots").doc(slotId).get()).data();
+  const [request, slotSnapshot] = await Promise.all([
+    readMemberRequest(context, requestId),
+    readDocument(context.firestore, context.getCollection("slots").doc(slotId)),
+  ]);
+  const slot = slotSnapshot.data();
   if (request.dateId !== null) {
     await expireHold(context, request.dateId);
   }
@@ -68,12 +72,14 @@ export async function holdSlot(context: ActionContext, input: Input): Promise<Ac
       return { dateId: request.dateId };
     }
 
-    const openSlot = await getOpenSlot(context, transaction, request, slotId);
+    const [openSlot, concurrentDates] = await Promise.all([
+      getOpenSlot(context, transaction, request, slotId),
+      transaction.get(buildConcurrentDatesQuery(context, request.memberIds, window)),
+    ]);
     const { startAt } = openSlot.slot;
     if (!isStartTimeBookable(startAt, window, nowMs)) {
       throw new ActionError("slotNotBookable", `startAt=${startAt} is outside the bookable range at nowMs=${nowMs}`);
     }
-    const concurrentDates = await transaction.get(buildConcurrentDatesQuery(context, request.memberIds, window));
     if (overlapsAnyDate(startAt, listData(concurrentDates), nowMs)) {
       throw new ActionError("slotOverlapsDate", `startAt=${startAt} is not free for both members`);
     }

@@ -3,6 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { ActionError } from "../../../domain/ActionError";
 import type { User } from "../../../domain/models/user";
 import type { ActionContext, ServerContext } from "./context";
+import { readDocument } from "./readDocument";
 
 /** Returns null unless the account is active. The read serializes `transaction` with a suspension or deletion request. */
 export async function getActiveUser(
@@ -10,7 +11,7 @@ export async function getActiveUser(
   transaction: Transaction,
   userId: string,
 ): Promise<User | null> {
-  const user = (await transaction.get(context.getCollection("users").doc(userId))).data();
+  const user = (await readDocument(transaction, context.getCollection("users").doc(userId))).data();
   return user?.status === "active" ? user : null;
 }
 

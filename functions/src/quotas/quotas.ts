@@ -6,12 +6,13 @@ import type { Usage } from "../../../domain/models/usage";
 import type { Quota } from "../../../domain/quota";
 import type { ServerContext } from "../core/context";
 import { requireData } from "../core/documents";
+import { readDocument } from "../core/readDocument";
 
 /** Reads outside any transaction, so that the shared config document is never locked. */
 export async function getLimits(context: ServerContext, userId: string): Promise<TierLimits> {
   const [plan, config] = await Promise.all([
-    context.getCollection("plans").doc(userId).get(),
-    context.getCollection("config").doc(WEEKLY_LIMITS_DOCUMENT_ID).get(),
+    readDocument(context.firestore, context.getCollection("plans").doc(userId)),
+    readDocument(context.firestore, context.getCollection("config").doc(WEEKLY_LIMITS_DOCUMENT_ID)),
   ]);
   const tier = getEffectiveTier(plan.data() ?? null, context.clock.getCurrentTimeMs());
   return getTierLimits(tier, config.data() ?? null);
@@ -19,7 +20,7 @@ export async function getLimits(context: ServerContext, userId: string): Promise
 
 /** Reads the counters in `transaction`, which serializes the parallel calls that spend a member's quota. */
 export async function getUsage(context: ServerContext, transaction: Transaction, userId: string): Promise<Usage> {
-  return requireData(await transaction.get(context.getCollection("usage").doc(userId)));
+  return requireData(await readDocument(transaction, context.getCollection("usage").doc(userId)));
 }
 
 export function assertQuotaAvailable(quota: Quota): void {

@@ -1,7 +1,7 @@
 import type { ActionInput } from "../../../domain/actions";
 import type { ActionContext } from "../core/context";
 import { createNotifications } from "../notifications/createNotifications";
-import { closeNewMatches } from "../pairs/closeNewMatches";
+import { closeNewMatches } from "../pairs/newMatches";
 import { getPair } from "../pairs/pairs";
 import { assertRecipient, assertRequestPending, getMemberRequest } from "./requestDocuments";
 import { endRequest } from "./requestTransitions";
@@ -26,5 +26,5 @@ export async function declineDateRequest(
     createNotifications(context, transaction, [request.fromUser], { type: "requestDeclined", targetId: requestId });
     return request;
   });
-  await closeNewMatches(context, memberIds, "passed");
+  await closeNewMatches(context, memberIds);
 }

@@ -6,6 +6,7 @@ import { getEffectiveRequestStatus } from "../../../domain/requestRules";
 import type { EpochMs } from "../../../domain/time";
 import type { ActionContext, ServerContext } from "../core/context";
 import { requireData } from "../core/documents";
+import { readDocument } from "../core/readDocument";
 
 export function buildLiveRequestsQuery(context: ServerContext, userId: string): Query<DateRequest, DateRequest> {
   return context.getCollection("dateRequests").where("memberIds", "array-contains", userId).where("isLive", "==", true);
@@ -16,7 +17,14 @@ export async function getRequest(
   transaction: Transaction,
   requestId: string,
 ): Promise<DateRequest> {
-  return requireData(await transaction.get(context.getCollection("dateRequests").doc(requestId)));
+  return requireData(await readDocument(transaction, context.getCollection("dateRequests").doc(requestId)));
+}
+
+function requireMembership({ userId }: ActionContext, request: DateRequest): DateRequest {
+  if (!request.memberIds.includes(userId)) {
+    throw new ActionError("notFound", `userId=${userId} is not a member of requestId=${request.id}`);
+  }
+  return request;
 }
 
 /** Throws `notFound` unless the caller sent or received the request. */
@@ -25,18 +33,13 @@ export async function getMemberRequest(
   transaction: Transaction,
   requestId: string,
 ): Promise<DateRequest> {
-  const request = await getRequest(context, transaction, requestId);
-  if (!request.memberIds.includes(context.userId)) {
-    throw new ActionError("notFound", `userId=${context.userId} is not a member of requestId=${requestId}`);
-  }
-  return request;
+  return requireMembership(context, await getRequest(context, transaction, requestId));
 }
 
 /** Like `getMemberRequest`, for a caller that needs no lock on the request. */
-export function readMemberRequest(context: ActionContext, requestId: string): Promise<DateRequest> {
-  return context.firestore.runTransaction((transaction) => getMemberRequest(context, transaction, requestId), {
-    readOnly: true,
-  });
+export async function readMemberRequest(context: ActionContext, requestId: string): Promise<DateRequest> {
+  const snapshot = await readDocument(context.firestore, context.getCollection("dateRequests").doc(requestId));
+  return requireMembership(context, requireData(snapshot));
 }
 
 export function assertRecipient(request: DateRequest, userId: string): void {

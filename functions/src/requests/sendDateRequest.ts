@@ -10,6 +10,7 @@ import { hasSameWindows, validateWindows } from "../../../domain/requestRules";
 import { assertCallerActive, getActiveUser } from "../core/activeUsers";
 import type { ActionContext } from "../core/context";
 import { requireData } from "../core/documents";
+import { readDocument } from "../core/readDocument";
 import { getPair } from "../pairs/pairs";
 import { assertQuotaAvailable, getLimits, getUsage } from "../quotas/quotas";
 import { createRequest } from "./createRequest";
@@ -70,21 +71,27 @@ export async function sendDateRequest(context: ActionContext, input: Input): Pro
   const { otherUserId } = input;
   const nowMs = context.clock.getCurrentTimeMs();
   const profiles = context.getCollection("profiles");
-  const limits = await getLimits(context, userId);
-  await processRequestDeadlines(context, [userId, otherUserId]);
+  const [limits] = await Promise.all([
+    getLimits(context, userId),
+    processRequestDeadlines(context, [userId, otherUserId]),
+  ]);
 
   return context.firestore.runTransaction(async (transaction) => {
-    await assertCallerActive(context, transaction);
-    const pair = await getPair(context, transaction, [userId, otherUserId]);
+    const [pair, usage, senderSnapshot, recipientSnapshot] = await Promise.all([
+      getPair(context, transaction, [userId, otherUserId]),
+      getUsage(context, transaction, userId),
+      readDocument(transaction, profiles.doc(userId)),
+      readDocument(transaction, profiles.doc(otherUserId)),
+      assertCallerActive(context, transaction),
+    ]);
     if (pair.liveRequestId !== null) {
       assertRepeatedCall(await getRequest(context, transaction, pair.liveRequestId), userId, input);
       return { requestId: pair.liveRequestId };
     }
     await assertRequestAllowed(context, transaction, pair, input);
-    const usage = await getUsage(context, transaction, userId);
     assertQuotaAvailable(calculateQuota("requests", usage, limits, nowMs));
-    const sender = requireData(await transaction.get(profiles.doc(userId)));
-    const recipient = requireData(await transaction.get(profiles.doc(otherUserId)));
+    const sender = requireData(senderSnapshot);
+    const recipient = requireData(recipientSnapshot);
 
     const requestSentTimes = [...usage.requestSentTimes.filter((sentAt) => isInRollingWeek(sentAt, nowMs)), nowMs];
     transaction.update(context.getCollection("usage").doc(userId), { requestSentTimes });

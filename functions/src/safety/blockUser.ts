@@ -6,8 +6,8 @@ import { addBlock } from "../../../domain/pairs";
 import { recordCancellationIfLate } from "../booking/bookingTransitions";
 import type { ActionContext } from "../core/context";
 import { requireData } from "../core/documents";
-import { closeNewMatches } from "../pairs/closeNewMatches";
 import { excludeFromMatching } from "../pairs/excludeFromMatching";
+import { closeNewMatches } from "../pairs/newMatches";
 import { cancelPairActivity, loadPairActivity } from "../pairs/pairActivity";
 import { getPair, savePair } from "../pairs/pairs";
 import { requirePair } from "./requirePair";
@@ -50,5 +50,5 @@ export async function blockUser(
       recordCancellationIfLate(context, transaction, activity.booking.plannedDate, { isBlock: true });
     }
   });
-  await closeNewMatches(context, memberIds, "passed");
+  await closeNewMatches(context, memberIds);
 }
