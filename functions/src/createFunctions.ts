@@ -7,6 +7,7 @@ import { eraseDeletedAccounts } from "./account/eraseDeletedAccounts";
 import { handleMessageWrite } from "./chat/handleMessageWrite";
 import type { ServerContext } from "./core/context";
 import { createCallable } from "./core/createCallable";
+import { logError } from "./core/logError";
 import { processDeadlines } from "./deadlines/processDeadlines";
 import { deliverDueMatches } from "./matches/deliverDueMatches";
 import { sendNotificationEmail } from "./notifications/sendNotificationEmail";
@@ -53,7 +54,8 @@ export function createFunctions(getContext: () => ServerContext): Record<string,
       handleMessageWrite(getContext(), params.messageId),
     ),
     sendNotificationEmail: onDocumentCreated("notifications/{notificationId}", ({ params }) =>
-      sendNotificationEmail(getContext(), params.notificationId),
+      // The runtime would log an escaped SMTP error with its recipient. `processDeadlines` retries the send.
+      sendNotificationEmail(getContext(), params.notificationId).catch((error: unknown) => logError("Email", error)),
     ),
     processDeadlines: createScheduledJob("every 1 minutes", processDeadlines),
     deliverDueMatches: createScheduledJob("every 15 minutes", deliverDueMatches),
