@@ -26,7 +26,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: "What venues and reviewers see",
       paragraphs: [
         "The venue sees both first names, the time and table, who has checked in or is running late, and paid orders.",
-        "When someone reports you, our reviewers see a copy of your profile, photos, late cancellations and the reported messages. They have no other access to chats.",
+        "When someone reports you, our reviewers see a copy of your profile, photos, late cancellations and the last 50 messages between the two of you. They have no other access to chats. If you are suspended, they see your name and the reason.",
       ],
     },
     {
@@ -60,7 +60,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: "Deleting your account",
       paragraphs: [
         "We keep your data until you delete your account. Your profile then disappears at once, your dates are cancelled and your chats close. Your data is erased within 30 days.",
-        "What stays, no longer linked to your account: other members’ own messages and feedback, venues’ order totals, and reports and review decisions without your content. If you were suspended, we keep a scrambled form of your email address or phone number so that the suspension holds.",
+        "What stays, no longer linked to your account: other members’ own messages and feedback, their record of requests, dates and chats without your name, venues’ order totals, and reports and review decisions without your content. If you were suspended, we keep a scrambled form of your email address or phone number so that the suspension holds.",
       ],
     },
     {
