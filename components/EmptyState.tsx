@@ -2,21 +2,32 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/layout";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { AppText } from "./AppText";
 import { Column } from "./Column";
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
+  /** Set if other content shares the screen. A short screen then omits `illustration`, so the text stays in view. */
+  isIllustrationOptional?: boolean;
   title: string;
   message: string;
 }
 
 /** `children` hold the next step, usually a button. */
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  isIllustrationOptional = false,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const omitsIllustration = useIsShortScreen() && isIllustrationOptional;
+
   return (
     <Column gap="screen" style={styles.container}>
-      {illustration}
+      {!omitsIllustration && illustration}
       <Column gap="sm" style={styles.text}>
         <AppText variant="heading" align="center" role="heading">
           {title}

@@ -14,25 +14,18 @@ import { VenueTabHeader } from "./VenueTabHeader";
 export function SlotsScreen(): ReactElement {
   const navigation = useNavigation();
   const venueQuery = useOwnVenue();
-  const hasTables = venueQuery.status === "ready" && venueQuery.data.tables.length > 0;
 
+  if (venueQuery.status === "ready" && venueQuery.data.tables.length > 0) {
+    return <SlotCalendar venue={venueQuery.data} />;
+  }
   return (
-    <Screen
-      header={<VenueTabHeader title="Slots" />}
-      footer={
-        hasTables && <Button label="Publish slots" icon="add" onPress={() => navigation.navigate("PublishSlots")} />
-      }
-    >
+    <Screen header={<VenueTabHeader title="Slots" />} onRefresh={venueQuery.retryQuery}>
       <QueryView query={venueQuery} skeleton={<SlotsSkeleton />}>
-        {(venue) =>
-          hasTables ? (
-            <SlotCalendar venue={venue} />
-          ) : (
-            <NoTablesState>
-              <Button label="Add tables" onPress={() => navigation.navigate("Tables")} />
-            </NoTablesState>
-          )
-        }
+        {() => (
+          <NoTablesState>
+            <Button label="Add tables" onPress={() => navigation.navigate("Tables")} />
+          </NoTablesState>
+        )}
       </QueryView>
     </Screen>
   );

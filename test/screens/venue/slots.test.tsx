@@ -1,5 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
+import { SlotsScreen } from "@/app/venue/SlotsScreen";
 import { ActionError } from "@/domain/ActionError";
 import { buildOpenSlot, type Slot } from "@/domain/models/slot";
 import type { Venue } from "@/domain/models/venue";
@@ -142,6 +144,17 @@ describe("SlotsScreen", () => {
     await openSlots({}, backend);
 
     expect(screen.getByText("We couldn’t load this")).toBeOnTheScreen();
+  });
+
+  it("reloads the selected day on pull to refresh", async () => {
+    const backend = createVenueBackend();
+    backend.setReadFault("slots", "internal");
+    await openSlots({}, backend);
+    backend.setReadFault("slots", null);
+
+    await fireEventAsync(screen.UNSAFE_getByType(SlotsScreen).findByType(RefreshControl), "refresh");
+
+    expect(screen.getByRole("button", { name: "Window, 19:00, Open" })).toBeOnTheScreen();
   });
 });
 
