@@ -16,6 +16,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       illustration={<UnlitCandleIllustration />}
+      isIllustrationOptional
       title="We couldn’t load this"
       message={ERROR_MESSAGES[error.reason]}
     >

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -28,6 +29,7 @@ interface SheetProps extends PropsWithChildren {
  */
 export function Sheet({ isOpen, onClose, title, message, isPending = false, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const contentGap = useIsShortScreen() ? "md" : "lg";
   // A modal would stay above a screen that opens meanwhile, as after a tap on a notification.
   const isVisible = useIsFocused() && isOpen;
 
@@ -68,7 +70,7 @@ export function Sheet({ isOpen, onClose, title, message, isPending = false, chil
           style={styles.sheet}
         >
           <BottomSheetScrollView>
-            <Column gap="lg" style={[styles.content, { paddingBottom: insets.bottom + spacing.screen }]}>
+            <Column gap={contentGap} style={[styles.content, { paddingBottom: insets.bottom + spacing.screen }]}>
               <Column gap="sm">
                 <AppText variant="heading" role="heading">
                   {title}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -15,6 +16,8 @@ interface TabHeaderProps {
 
 /** The large header of a tab's root screen. */
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactElement {
+  const titleVariant = useIsNarrowScreen() ? "heading" : "title";
+
   return (
     <Row gap="xs" style={styles.header}>
       <Column isFlexible>
@@ -23,7 +26,7 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactEl
             {overline}
           </AppText>
         )}
-        <AppText variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant={titleVariant} role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </Column>

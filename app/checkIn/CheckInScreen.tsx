@@ -4,6 +4,7 @@ import { Button } from "@/components/Button";
 import { QueryScreen } from "@/components/QueryScreen";
 import { useUser } from "@/contexts/UserContext";
 import { getDatePhase } from "@/domain/datePhase";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useNow } from "@/hooks/useNow";
 
 import { usePlannedDate } from "../dates/usePlannedDate";
@@ -16,6 +17,7 @@ export function CheckInScreen({ navigation, route }: ScreenProps<"CheckIn">): Re
   const { dateId } = route.params;
   const { id: userId } = useUser();
   const nowMs = useNow();
+  const isShortScreen = useIsShortScreen();
   const dateQuery = usePlannedDate(dateId);
 
   return (
@@ -25,20 +27,25 @@ export function CheckInScreen({ navigation, route }: ScreenProps<"CheckIn">): Re
         if (phase === "checkInOpen") {
           return <CodeEntry plannedDate={plannedDate} />;
         }
+        const showsMenuButton = phase === "checkedIn";
+        // On a short screen, a second button would cover the table name. The header also navigates back.
+        const showsBackButton = !(showsMenuButton && isShortScreen);
         const footer = (
           <>
-            {phase === "checkedIn" && (
+            {showsMenuButton && (
               <Button
                 label="See the menu"
                 icon="restaurant-outline"
                 onPress={() => navigation.replace("TableMenu", { dateId })}
               />
             )}
-            <Button
-              label="Back to your date"
-              variant="secondary"
-              onPress={() => navigation.popTo("DateDetail", { dateId })}
-            />
+            {showsBackButton && (
+              <Button
+                label="Back to your date"
+                variant="secondary"
+                onPress={() => navigation.popTo("DateDetail", { dateId })}
+              />
+            )}
           </>
         );
         return (

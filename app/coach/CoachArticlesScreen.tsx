@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { QuillIllustration } from "@/components/illustrations/QuillIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
@@ -77,10 +78,12 @@ export function CoachArticlesScreen(): ReactElement {
           />
         )}
         getItemKey={({ id }) => id}
+        skeleton={<ListSkeleton leading="thumbnail" />}
         emptyState={
           drafts.length === 0 && (
             <EmptyState
               illustration={<QuillIllustration />}
+              isIllustrationOptional={isAwaitingApproval}
               title="A blank page"
               message="Start with the advice you give most often. We read each article before members do."
             />

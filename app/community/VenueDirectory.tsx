@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ShopfrontIllustration } from "@/components/illustrations/ShopfrontIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import { VENUE_TYPE_LABELS } from "@/domain/optionLabels";
 import { VENUE_TYPES } from "@/domain/options";
@@ -36,6 +37,7 @@ export function VenueDirectory(): ReactElement {
         query={venues}
         renderItem={(venue) => <VenueDirectoryCard venue={venue} />}
         getItemKey={({ id }) => id}
+        skeleton={<ListSkeleton leading="thumbnail" />}
         emptyState={
           <EmptyState
             illustration={<ShopfrontIllustration />}

@@ -64,12 +64,7 @@ export function DateDetailScreen({ route }: ScreenProps<"DateDetail">): ReactEle
         <DateTicket {...view} />
         {phase === "held" && <HoldCountdown {...view} />}
         <ArrivalNotices {...view} />
-        {ending && (
-          // The text comes first, so that a small phone shows it without scrolling.
-          <EmptyState illustration={null} {...ending}>
-            <UnlitCandleIllustration />
-          </EmptyState>
-        )}
+        {ending && <EmptyState illustration={<UnlitCandleIllustration />} isIllustrationOptional {...ending} />}
         {isPreparing && <DateShortcuts {...view} />}
         {isPreparing && <PreparationLinks {...view} />}
         {(phase === "checkedIn" || phase === "completed") && <FollowUpLinks {...view} />}

@@ -45,6 +45,7 @@ export function StoreSection({ query, selectedPlan, onSelect }: StoreSectionProp
     return (
       <EmptyState
         illustration={<PausedIllustration />}
+        isIllustrationOptional
         title="Not on sale right now"
         message="Plus and Pro can’t be bought at the moment. Everything in your plan works as usual."
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { ServingTrayIllustration } from "@/components/illustrations/ServingTrayIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import { useUser } from "@/contexts/UserContext";
 import { formatDateTime } from "@/domain/formatTime";
@@ -30,6 +31,7 @@ export function ClosedOrderList({ timeZone }: ClosedOrderListProps): ReactElemen
           caption={formatDateTime(order.createdAt, timeZone)}
         />
       )}
+      skeleton={<ListSkeleton leading="none" />}
       emptyState={
         <EmptyState
           illustration={<ServingTrayIllustration />}

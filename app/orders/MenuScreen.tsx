@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { FooterAction } from "@/components/FooterAction";
 import { MenuCardIllustration } from "@/components/illustrations/MenuCardIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { useUser } from "@/contexts/UserContext";
@@ -40,7 +41,7 @@ export function MenuScreen(): ReactElement {
           message="Add a few drinks and plates. Guests order them from the table once they’ve checked in."
         />
       )}
-      <QueryView query={menuQuery}>
+      <QueryView query={menuQuery} skeleton={<ListSkeleton leading="none" />}>
         {({ venue, menuItems }) =>
           groupMenuItems(menuItems).map((section) => (
             <MenuEditorSection key={section.title} section={section} venueCurrency={venue.currency} />

@@ -25,7 +25,7 @@ export function MenuSectionField({ control, existingSections }: MenuSectionField
         control={control}
         name="section"
         label="Section"
-        placeholder="Choose below, or type a new one"
+        placeholder="Type or choose one"
         returnKeyType="done"
       />
       <Row isWrapping role="radiogroup" aria-label="Sections">

@@ -8,6 +8,7 @@ import { colors } from "@/constants/colors";
 import { radii, spacing } from "@/constants/layout";
 import { TONE_COLORS } from "@/constants/tones";
 import type { OrderStatus } from "@/domain/models/order";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { ORDER_STATUS_BADGES } from "./orderLabels";
 import { OrderProgress } from "./OrderProgress";
@@ -39,14 +40,17 @@ interface OrderStatusHeaderProps {
 }
 
 export function OrderStatusHeader({ status }: OrderStatusHeaderProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   const { icon, title, message } = STATUS_CONTENT[status];
   const { foreground, background } = TONE_COLORS[ORDER_STATUS_BADGES[status].tone];
 
   return (
     <Column gap="sm" aria-live="polite" style={styles.header}>
-      <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} color={foreground} size={EMBLEM_SIZE / 2} />
-      </View>
+      {!isShortScreen && (
+        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} color={foreground} size={EMBLEM_SIZE / 2} />
+        </View>
+      )}
       <AppText variant="heading" align="center" role="heading">
         {title}
       </AppText>

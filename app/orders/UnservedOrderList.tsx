@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { ServingTrayIllustration } from "@/components/illustrations/ServingTrayIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import type { Order } from "@/domain/models/order";
 
@@ -29,6 +30,7 @@ export function UnservedOrderList({ timeZone }: UnservedOrderListProps): ReactEl
       query={orders.status === "ready" ? { ...orders, data: groupByTable(orders.data) } : orders}
       getItemKey={({ tableName }) => tableName}
       renderItem={(table) => <TableOrdersCard {...table} timeZone={timeZone} />}
+      skeleton={<ListSkeleton leading="none" />}
       emptyState={
         <EmptyState
           illustration={<ServingTrayIllustration />}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { EmptyTrayIllustration } from "@/components/illustrations/EmptyTrayIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -42,6 +43,7 @@ export function SubmissionQueue({ kind, title }: SubmissionQueueProps): ReactEle
         header={<SegmentedControl options={STATUS_OPTIONS} selectedValue={reviewStatus} onChange={setReviewStatus} />}
         renderItem={(submission) => <SubmissionCard submission={submission} />}
         getItemKey={({ id }) => id}
+        skeleton={<ListSkeleton leading="thumbnail" />}
         emptyState={<EmptyState illustration={<EmptyTrayIllustration />} {...EMPTY_TEXTS[reviewStatus]} />}
       />
     </Screen>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { EmptyTableIllustration } from "@/components/illustrations/EmptyTableIllustration";
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryList } from "@/components/QueryList";
 import { Screen } from "@/components/Screen";
 import type { Suspension } from "@/domain/models/review";
@@ -23,6 +24,7 @@ export function SuspendedUsersScreen(): ReactElement {
           <SuspensionCard suspension={suspension} onLift={() => setSelectedSuspension(suspension)} />
         )}
         getItemKey={({ userId }) => userId}
+        skeleton={<ListSkeleton leading="none" />}
         emptyState={
           <EmptyState
             illustration={<EmptyTableIllustration />}

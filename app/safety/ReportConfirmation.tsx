@@ -24,6 +24,7 @@ export function ReportConfirmation({ target, onBlocked }: ReportConfirmationProp
     >
       <EmptyState
         illustration={<ShieldIllustration />}
+        isIllustrationOptional={target.kind === "member"}
         title="Thank you for telling us"
         message="Our team will read your report."
       />

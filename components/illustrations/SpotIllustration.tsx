@@ -2,13 +2,9 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { Ellipse, Svg } from "react-native-svg";
 
 import { illustrationColors } from "@/constants/colors";
-import { sizes } from "@/constants/layout";
-import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 import { Glow } from "./Glow";
-
-// Leaves room for the text and the button of an empty state on a small phone.
-const NARROW_WIDTH = 144;
+import { useIllustrationWidth } from "./useIllustrationWidth";
 
 interface SpotIllustrationProps extends PropsWithChildren {
   glowOpacity?: number;
@@ -16,7 +12,7 @@ interface SpotIllustrationProps extends PropsWithChildren {
 
 /** The canvas of an empty-state drawing: 240 × 200, with a glow behind and a floor shadow at y = 180. */
 export function SpotIllustration({ glowOpacity = 0.8, children }: SpotIllustrationProps): ReactElement {
-  const width = useIsNarrowScreen() ? NARROW_WIDTH : sizes.illustration;
+  const width = useIllustrationWidth();
 
   return (
     <Svg viewBox="0 0 240 200" width={width} height={(width * 200) / 240} aria-hidden>

@@ -17,8 +17,11 @@ import { VENUE_TYPE_LABELS } from "@/domain/optionLabels";
 import { getOtherUserId } from "@/domain/participants";
 import { getQueryData } from "@/hooks/getQueryData";
 import { useDocument } from "@/hooks/useDocument";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
-const GLOW_SIZE = 240;
+// Leaves room for two proposed times above the footer.
+const SHORT_SCREEN_AVATAR_SIZE = 64;
+const GLOW_SCALE = 2.3;
 
 interface RequestHeroProps {
   request: DateRequest;
@@ -30,16 +33,18 @@ export function RequestHero({ request, title, message }: RequestHeroProps): Reac
   const navigation = useNavigation();
   const otherUserId = getOtherUserId(request, useSession().userId);
   const summary = getQueryData(useDocument("profileSummaries", otherUserId));
+  const avatarSize = useIsShortScreen() ? SHORT_SCREEN_AVATAR_SIZE : sizes.avatarLarge;
+  const glowSize = avatarSize * GLOW_SCALE;
 
   return (
     <Column gap="sm" style={styles.hero}>
       <View style={styles.portrait}>
         <View style={styles.glow}>
-          <Svg viewBox="0 0 100 100" width={GLOW_SIZE} height={GLOW_SIZE} aria-hidden>
+          <Svg viewBox="0 0 100 100" width={glowSize} height={glowSize} aria-hidden>
             <Glow cx={50} cy={50} r={40} />
           </Svg>
         </View>
-        <MemberAvatar userId={otherUserId} size={sizes.avatarLarge} />
+        <MemberAvatar userId={otherUserId} size={avatarSize} />
       </View>
       <AppText variant="heading" align="center" role="heading">
         {title}
