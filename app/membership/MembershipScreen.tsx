@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from "react";
 
+import { LoadingRegion } from "@/components/LoadingRegion";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { Skeleton } from "@/components/Skeleton";
+import { sizes } from "@/constants/layout";
 import { useSession } from "@/contexts/SessionContext";
 import { getEffectiveTier, getTierLimits, NEXT_TIER, WEEKLY_LIMITS_DOCUMENT_ID } from "@/domain/limits";
 import type { Plan } from "@/domain/models/plan";
@@ -16,6 +19,14 @@ import { CurrentPlanCard } from "./CurrentPlanCard";
 import { PurchaseFooter } from "./PurchaseFooter";
 import { StoreSection } from "./StoreSection";
 import { useStorePlans } from "./useStorePlans";
+
+const SKELETON = (
+  <LoadingRegion>
+    <Skeleton height={246} radius="card" />
+    <Skeleton height={sizes.button} radius="full" />
+    <Skeleton height={160} radius="card" />
+  </LoadingRegion>
+);
 
 /** The next tier up, or the top tier, in the period that the member already pays by. */
 function getDefaultPlan(storePlans: StorePlan[], livePlan: Plan | null): StorePlan | null {
@@ -47,7 +58,7 @@ export function MembershipScreen(): ReactElement {
       title="Membership"
       footer={canPurchase && <PurchaseFooter selectedPlan={selectedPlan} livePlan={livePlan} />}
     >
-      <QueryView query={membershipQuery}>
+      <QueryView query={membershipQuery} skeleton={SKELETON}>
         {({ plan, usage, config }) => (
           <>
             <CurrentPlanCard plan={plan} usage={usage} limits={getTierLimits(tier, config)} nowMs={nowMs} />

@@ -51,6 +51,20 @@ test("a late cancellation shows in the canceller's settings", async ({ server, o
   await captureScreen(page, "settings-late-cancellations");
 });
 
+test("a member opens the legal pages from settings", async ({ server, openApp }) => {
+  const page = await openApp(await createMember(server));
+  await tapButton(page, "Settings");
+
+  await tapButton(page, "Terms");
+  await expectText(page, "Terms of use");
+  await captureScreen(page, "legal-terms");
+  await tapButton(page, "Back");
+
+  await tapButton(page, "Safety standards");
+  await expect(page.getByRole("heading", { name: "Safety standards" })).toBeVisible();
+  await captureScreen(page, "legal-safety");
+});
+
 test("a member downloads their data", async ({ server, openApp }) => {
   const page = await openApp(await createMember(server));
   await tapButton(page, "Settings");

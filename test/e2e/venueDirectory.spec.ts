@@ -16,6 +16,16 @@ const OTHER_VENUES: Partial<Venue>[] = [
   { name: "Cellar Nine", reviewStatus: "pending", isListed: false },
 ];
 
+test("the venue directory is empty in a city with no venues", async ({ server, openApp }) => {
+  const page = await openApp(await createMemberWithPhoto(server, 0));
+
+  await openTab(page, "Community");
+  await openTab(page, "Venues");
+
+  await expectText(page, "No venues near you yet");
+  await captureScreen(page, "venue-directory-no-venues");
+});
+
 test("a member filters the venue directory and reads a venue's menu", async ({ server, openApp }) => {
   const venue = await createVenue(server);
   await createMenuItem(server, venue);
