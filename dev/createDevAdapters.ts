@@ -8,11 +8,6 @@ export interface DevAdapters extends Adapters {
   push: FakePush;
 }
 
-export interface DevSetup {
-  adapters: DevAdapters;
-  isPanelEnabled: boolean;
-}
-
 export function createDevAdapters(backend: Backend, deviceAdapters: DeviceAdapters): DevAdapters {
   return {
     ...deviceAdapters,

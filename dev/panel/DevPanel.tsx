@@ -19,7 +19,7 @@ import { useDevPanelState } from "./useDevPanelState";
 interface DevPanelProps {
   adapters: DevAdapters;
   /** Called after a control has changed what the app shows. */
-  onAppChange: () => void;
+  onAppChange?: () => void;
 }
 
 export function DevPanel({ adapters: { backend, push }, onAppChange }: DevPanelProps): ReactElement {
@@ -38,7 +38,7 @@ export function DevPanel({ adapters: { backend, push }, onAppChange }: DevPanelP
       setPendingCommand(command);
       await runCommand(command);
       setPendingCommand(null);
-      onAppChange();
+      onAppChange?.();
     }
     return (
       <Button
@@ -89,7 +89,7 @@ export function DevPanel({ adapters: { backend, push }, onAppChange }: DevPanelP
               label={NOTIFICATION_TEXT[message.type].title}
               onPress={() => {
                 push.tapMessage(message);
-                onAppChange();
+                onAppChange?.();
               }}
             />
           ))}

@@ -9,10 +9,10 @@ import { DATA_DIRECTORY } from "./dataDirectory";
 // A file, because each emulated function runs in a process of its own.
 const INBOX_PATH = path.join(DATA_DIRECTORY, "inbox.jsonl");
 
-/** Prints each mail and keeps it for the dev panel. Nothing leaves the computer. */
+/** Prints the first line of each mail, and keeps the mail for the dev panel. Nothing leaves the computer. */
 export const inboxMailSender: MailSender = {
   async sendMail(mail) {
-    console.info(`Mail to ${mail.to}: ${mail.subject}\n${mail.text}`);
+    console.info(`Mail to ${mail.to}: ${mail.text.split("\n")[0] ?? ""}`);
     await mkdir(DATA_DIRECTORY, { recursive: true });
     await appendFile(INBOX_PATH, `${JSON.stringify(mail)}\n`);
   },
