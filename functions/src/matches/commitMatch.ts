@@ -2,6 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { incrementDailyCounter } from "../../../domain/dailyCounter";
 import type { Profile } from "../../../domain/models/profile";
+import { isPairBlocked } from "../../../domain/pairs";
 import { getNextMatchAt } from "../../../domain/quota";
 import { getActiveUser } from "../core/activeUsers";
 import type { ServerContext } from "../core/context";
@@ -63,7 +64,7 @@ export function commitMatch(
       return refusal;
     }
     const isEligible = createEligibilityCheck(profile, state.excludedUserIds ?? [], nowMs);
-    const isPairExcluded = pair.blockedBy.length > 0 || pair.liveRequestId !== null;
+    const isPairExcluded = isPairBlocked(pair) || pair.liveRequestId !== null;
     if (candidateProfile === null || isPairExcluded || !isEligible(buildCandidate(candidateProfile, nowMs))) {
       return null;
     }

@@ -1,5 +1,5 @@
 import type { PhotoLocator } from "../../../domain/models/photoKind";
-import { getPairId } from "../../../domain/pairs";
+import { getPairId, isPairBlocked } from "../../../domain/pairs";
 import type { ServerContext } from "../core/context";
 
 /** An active user whose ID token has been verified. */
@@ -15,7 +15,7 @@ async function hasMetActiveMember(context: ServerContext, viewerId: string, owne
     context.getCollection("users").doc(ownerId).get(),
   ]);
   const pair = pairSnapshot.data();
-  return pair?.hasMet === true && pair.blockedBy.length === 0 && ownerSnapshot.data()?.status === "active";
+  return pair?.hasMet === true && !isPairBlocked(pair) && ownerSnapshot.data()?.status === "active";
 }
 
 async function canViewVenueCover(context: ServerContext, viewerId: string, locator: PhotoLocator): Promise<boolean> {

@@ -1,6 +1,8 @@
 import type { IncomingMessage, ServerResponse } from "node:http";
 import { json } from "node:stream/consumers";
 
+import { logger } from "firebase-functions";
+
 import { createChatCompletionsModel } from "@/functions/src/adapters/createChatCompletionsModel";
 import type { ModelRequest } from "@/functions/src/adapters/LanguageModel";
 import { draftOpeners } from "@/test/factories/companion";
@@ -39,6 +41,10 @@ function createLoopbackModel(sendResponse: Responder, timeoutMs?: number) {
   const baseUrl = `${endpoint.getBaseUrl()}/v1`;
   return { languageModel: createChatCompletionsModel({ ...SETTINGS, baseUrl, timeoutMs }), receivedRequests };
 }
+
+beforeEach(() => {
+  jest.spyOn(logger, "error").mockReturnValue();
+});
 
 describe("createChatCompletionsModel", () => {
   it("returns the text of the completion", async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { logger } from "firebase-functions";
+
 import { getOpenerSetId } from "@/domain/models/companion";
 import { MINUTE_MS } from "@/domain/time";
 import { createMember } from "@/test/factories/accounts";
@@ -15,6 +17,10 @@ const server = setUpTestServer();
 async function getOpeners(userId: string, dateId: string) {
   return (await getDocument(server, "openers", getOpenerSetId(dateId, userId))).openers;
 }
+
+beforeEach(() => {
+  jest.spyOn(logger, "error").mockReturnValue();
+});
 
 describe("draftOpeners", () => {
   it("stores three openers about the other member", async () => {

@@ -1,3 +1,5 @@
+import { logger } from "firebase-functions";
+
 import { composeFallbackReason } from "@/functions/src/companion/composeFallbackReason";
 import { generateMatchReason } from "@/functions/src/companion/generateMatchReason";
 import { buildSummary } from "@/test/builders/accounts";
@@ -7,6 +9,10 @@ const server = setUpTestServer();
 const member = buildSummary("maya");
 const candidate = buildSummary("theo", { firstName: "Theo" });
 const FALLBACK_REASON = "You both care about honesty and curiosity, and you share a soft spot for Japanese food.";
+
+beforeEach(() => {
+  jest.spyOn(logger, "error").mockReturnValue();
+});
 
 describe("generateMatchReason", () => {
   it("returns the model's line without Markdown emphasis", async () => {

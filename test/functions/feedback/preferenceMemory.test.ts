@@ -1,3 +1,5 @@
+import { logger } from "firebase-functions";
+
 import { createMember, type MemberOptions } from "@/test/factories/accounts";
 import { createCheckedInDate } from "@/test/factories/dates";
 import { submitFeedback } from "@/test/factories/feedback";
@@ -23,6 +25,10 @@ const server = setUpTestServer();
 async function createDateWithRatedProfile() {
   return createCheckedInDate(server, { recipientId: await createMember(server, RATED_PROFILE) });
 }
+
+beforeEach(() => {
+  jest.spyOn(logger, "error").mockReturnValue();
+});
 
 describe("preference memory after submitFeedback", () => {
   it("holds the rating's traits when the model fails", async () => {
